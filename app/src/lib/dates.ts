@@ -1,0 +1,66 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+
+import type { DateRange, LocalDate, PeriodUnit, Weekday } from '@/types/time.types';
+
+/** Calendar arithmetic runs in UTC, where neither the device's zone nor a clock change can affect it. */
+function toUtcDate(date: LocalDate): Date {
+  return new UTCDateMini(date);
+}
+
+function toLocalDate(utcDate: Date): LocalDate {
+  return utcDate.toISOString().slice(0, 10);
+}
+
+export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(toUtcDate(date), dayCount));
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return differenceInCalendarDays(toUtcDate(endDate), toUtcDate(startDate)) + 1;
+}
+
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  return eachDayOfInterval({ start: toUtcDate(startDate), end: toUtcDate(endDate) }).map(toLocalDate);
+}
+
+export function getWeekRange(date: LocalDate, weekStartsOn: Weekday): DateRange {
+  const startDate = toLocalDate(startOfWeek(toUtcDate(date), { weekStartsOn }));
+  return { startDate, endDate: shiftDate(startDate, 6) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return { startDate: `${date.slice(0, 7)}-01`, endDate: toLocalDate(lastDayOfMonth(toUtcDate(date))) };
+}
+
+export function getYearRange(date: LocalDate): DateRange {
+  const year = date.slice(0, 4);
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+/** Returns the week, month or year that contains `date`. */
+export function getPeriodRange(unit: PeriodUnit, date: LocalDate, weekStartsOn: Weekday): DateRange {
+  if (unit === 'week') return getWeekRange(date, weekStartsOn);
+  return unit === 'month' ? getMonthRange(date) : getYearRange(date);
+}
+
+/** Moves `date` by whole periods. A day that the target month lacks becomes that month's last day. */
+export function shiftPeriod(unit: PeriodUnit, date: LocalDate, periodCount: number): LocalDate {
+  if (unit === 'week') return shiftDate(date, periodCount * 7);
+  return toLocalDate(addMonths(toUtcDate(date), unit === 'month' ? periodCount : periodCount * 12));
+}
+
+/** Returns the weeks of the month that contains `date`, with null for the days of adjacent months. */
+export function listMonthWeeks(date: LocalDate, weekStartsOn: Weekday): (LocalDate | null)[][] {
+  const month = getMonthRange(date);
+  const cells = listDates({
+    startDate: getWeekRange(month.startDate, weekStartsOn).startDate,
+    endDate: getWeekRange(month.endDate, weekStartsOn).endDate,
+  }).map((cell) => (cell >= month.startDate && cell <= month.endDate ? cell : null));
+  return Array.from({ length: cells.length / 7 }, (_, index) => cells.slice(index * 7, index * 7 + 7));
+}

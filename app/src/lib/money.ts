@@ -1,0 +1,20 @@
+import { FRACTION_DIGITS_BY_CURRENCY } from '@/schemas/currency.schema';
+
+export interface Money {
+  amountMinor: number;
+  currency: string;
+}
+
+export function getFractionDigits(currency: string): number {
+  const digitCount = FRACTION_DIGITS_BY_CURRENCY.get(currency);
+  if (digitCount === undefined) throw new RangeError(`Unknown currency code: ${currency}`);
+  return digitCount;
+}
+
+export function toMajorUnits(amountMinor: number, currency: string): number {
+  return amountMinor / 10 ** getFractionDigits(currency);
+}
+
+export function toMinorUnits(amountMajor: number, currency: string): number {
+  return Math.round(amountMajor * 10 ** getFractionDigits(currency));
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod/mini';
+
+import { currencySchema } from './currency.schema';
+import {
+  caffeineMgSchema,
+  drinkNameSchema,
+  idSchema,
+  imageFileNameSchema,
+  priceMinorSchema,
+  sizeMlSchema,
+  sugarGSchema,
+  timestampSchema,
+} from './fields.schema';
+
+export const presetSchema = z.object({
+  id: idSchema,
+  name: drinkNameSchema,
+  builtIn: z.boolean(),
+  defaultSizeMl: sizeMlSchema,
+  caffeineMg: caffeineMgSchema,
+  sugarG: sugarGSchema,
+  priceMinor: z.nullable(priceMinorSchema),
+  /** The currency of `priceMinor`. */
+  currency: z.optional(currencySchema),
+  sortOrder: z.int(),
+  isHidden: z.optional(z.boolean()),
+  stickerState: z.enum(['builtin', 'original', 'extracted', 'none']),
+  stickerOriginalUri: z.nullable(imageFileNameSchema),
+  stickerExtractedUri: z.nullable(imageFileNameSchema),
+  /** Identifies one upload. Unlike the file names, it survives a backup, so placements can refer to it. */
+  stickerRevision: z.optional(idSchema),
+  updatedAt: timestampSchema,
+});
+
+export type Preset = z.infer<typeof presetSchema>;
