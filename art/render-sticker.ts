@@ -1,5 +1,6 @@
-import sharp, { type Color, type Sharp } from 'sharp';
+import sharp from 'sharp';
 
+import { createCanvas, TRANSPARENT } from './canvas';
 import { dilateMask, erodeMask, fillHoles, type Mask } from './mask';
 
 // Lengths are in output pixels.
@@ -7,7 +8,7 @@ const STICKER_SIZE = 768;
 const EDGE_WIDTH = 32;
 const HAIRLINE_WIDTH = 4;
 const MARGIN = 4;
-const FILLET_RADIUS = 44;
+const FILLET_RADIUS = 72;
 const ARTWORK_SIZE = STICKER_SIZE - 2 * (EDGE_WIDTH + HAIRLINE_WIDTH + MARGIN);
 const MASK_SIZE = STICKER_SIZE + 2 * FILLET_RADIUS;
 
@@ -17,12 +18,8 @@ const SMOOTHING_GAIN = 7;
 const MID_GRAY = 128;
 
 const EDGE_COLOR = '#FFFFFF';
-const HAIRLINE_COLOR = '#D4D4D8';
-const TRANSPARENT = '#00000000';
-
-function createCanvas(size: number, channels: 3 | 4, background: Color): Sharp {
-  return sharp({ create: { width: size, height: size, channels, background } });
-}
+const HAIRLINE_COLOR = '#71717A';
+const HAIRLINE_OPACITY = 0.32;
 
 async function rasterizeArtwork(svgPath: string): Promise<Buffer> {
   const oversampledImage = await sharp(svgPath)
@@ -44,27 +41,30 @@ async function extractSilhouette(artwork: Buffer): Promise<Mask> {
   return { size: MASK_SIZE, pixels };
 }
 
-async function renderMask({ size, pixels }: Mask, color: Color): Promise<Buffer> {
-  const alphaChannel = await sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
+async function renderMask({ size, pixels }: Mask, color: string, opacity = 1): Promise<Buffer> {
+  const smoothedMask = await sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
     .extract({ left: FILLET_RADIUS, top: FILLET_RADIUS, width: STICKER_SIZE, height: STICKER_SIZE })
     .blur({ sigma: SMOOTHING_SIGMA, precision: 'float', minAmplitude: 0.05 })
     .linear(SMOOTHING_GAIN, MID_GRAY * (1 - SMOOTHING_GAIN))
-    .toColorspace('b-w')
     .png()
     .toBuffer();
+  const alphaChannel = await sharp(smoothedMask).linear(opacity).toColorspace('b-w').toBuffer();
   return createCanvas(STICKER_SIZE, 3, color).joinChannel(alphaChannel).png().toBuffer();
 }
 
 /** Renders the SVG at `svgPath` centered on a transparent square, with a die-cut edge and a hairline. */
-export async function renderSticker(svgPath: string): Promise<Sharp> {
+export async function renderSticker(svgPath: string): Promise<Buffer> {
   const artwork = await rasterizeArtwork(svgPath);
   const silhouette = await extractSilhouette(artwork);
   // Dilating by an extra FILLET_RADIUS and eroding it again rounds concave corners and closes narrow gaps.
   const edgeMask = erodeMask(fillHoles(dilateMask(silhouette, EDGE_WIDTH + FILLET_RADIUS)), FILLET_RADIUS);
   const hairlineMask = dilateMask(edgeMask, HAIRLINE_WIDTH);
-  return createCanvas(STICKER_SIZE, 4, TRANSPARENT).composite([
-    { input: await renderMask(hairlineMask, HAIRLINE_COLOR) },
-    { input: await renderMask(edgeMask, EDGE_COLOR) },
-    { input: artwork },
-  ]);
+  return createCanvas(STICKER_SIZE, 4, TRANSPARENT)
+    .composite([
+      { input: await renderMask(hairlineMask, HAIRLINE_COLOR, HAIRLINE_OPACITY) },
+      { input: await renderMask(edgeMask, EDGE_COLOR) },
+      { input: artwork },
+    ])
+    .png()
+    .toBuffer();
 }
