@@ -29,6 +29,11 @@ function requiresPermission(source: ImageSourceKind): boolean {
   return source === 'camera' || Platform.OS !== 'android';
 }
 
+/** Before Android 10, `launchCameraAsync` also requests storage access and rejects when that is denied. */
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+}
+
 async function getPermissionStatus(source: ImageSourceKind): Promise<PermissionStatus> {
   if (!requiresPermission(source)) return 'granted';
   const { granted, canAskAgain } = await SOURCES[source].getPermission();
@@ -39,9 +44,14 @@ async function getPermissionStatus(source: ImageSourceKind): Promise<PermissionS
 async function pickImage(source: ImageSourceKind): Promise<ImagePickResult> {
   const { requestPermission, launchPicker } = SOURCES[source];
   if (requiresPermission(source) && !(await requestPermission()).granted) return { status: 'denied' };
-  // `encodeImage` compresses the result, so the picker must not.
-  const { assets } = await launchPicker({ mediaTypes: ['images'], quality: 1 });
-  return assets?.[0] ? { status: 'picked', uri: assets[0].uri } : { status: 'canceled' };
+  try {
+    // `encodeImage` compresses the result, so the picker must not.
+    const { assets } = await launchPicker({ mediaTypes: ['images'], quality: 1 });
+    return assets?.[0] ? { status: 'picked', uri: assets[0].uri } : { status: 'canceled' };
+  } catch (error) {
+    if (isPermissionError(error)) return { status: 'denied' };
+    throw error;
+  }
 }
 
 async function getPendingImageUri(): Promise<string | null> {
