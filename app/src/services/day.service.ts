@@ -28,10 +28,13 @@ export function getDayEntry(date: LocalDate): StoreEntry<readonly CoffeeRecord[]
   return defineListEntry(DAY_KEY_PREFIX + date, recordSchema);
 }
 
+/** Returns the date whose records `key` holds, or null for any other key. */
+export function parseDayKey(key: string): LocalDate | null {
+  return key.startsWith(DAY_KEY_PREFIX) ? key.slice(DAY_KEY_PREFIX.length) : null;
+}
+
 export function buildYearIndex(keys: readonly string[]): string[] {
-  const years = keys
-    .filter((key) => key.startsWith(DAY_KEY_PREFIX))
-    .map((key) => key.slice(DAY_KEY_PREFIX.length, DAY_KEY_PREFIX.length + 4));
+  const years = keys.map((key) => parseDayKey(key)?.slice(0, 4)).filter((year) => year !== undefined);
   return [...new Set(years)].sort();
 }
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RecordDraft } from '@/schemas/draft.schema';
 import type { CoffeeRecord, DrinkValues, StickerPlacement } from '@/schemas/record.schema';
 
 import type { LocalDate } from './time.types';
@@ -16,7 +17,7 @@ export type RecordFormSource =
   | { mode: 'create'; date?: LocalDate; drink?: DrinkValues }
   | { mode: 'edit'; record: CoffeeRecord }
   /** The stored draft of a form that was open when the system killed the app. */
-  | { mode: 'restore' };
+  | { mode: 'restore'; draft: RecordDraft };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

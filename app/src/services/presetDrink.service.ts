@@ -1,4 +1,5 @@
 import type { Preset } from '@/schemas/preset.schema';
+import type { DrinkValues } from '@/schemas/record.schema';
 
 import { iterateDaysDescending } from './day.service';
 import type { Store } from './store/store';
@@ -21,8 +22,21 @@ function findLastPaidPrice(store: Store, presetId: string, currency: string): nu
   return 0;
 }
 
-/** Returns the preset's own price when it is in `currency`, else the price last paid in it, else 0. */
-export function readPresetPrice(store: Store, preset: Preset, currency: string): number {
-  if (preset.priceMinor !== null && preset.currency === currency) return preset.priceMinor;
-  return findLastPaidPrice(store, preset.id, currency);
+/** Returns the drink that a preset logs. Its price is the preset's when in `currency`, else the last one paid. */
+export function readPresetDrink(
+  store: Store,
+  preset: Preset,
+  drinkName: string,
+  currency: string,
+): DrinkValues {
+  const presetPriceMinor = preset.currency === currency ? preset.priceMinor : null;
+  return {
+    drinkName,
+    cupSizeMl: preset.defaultSizeMl,
+    caffeineMg: preset.caffeineMg,
+    sugarG: preset.sugarG,
+    priceMinor: presetPriceMinor ?? findLastPaidPrice(store, preset.id, currency),
+    currency,
+    presetId: preset.id,
+  };
 }

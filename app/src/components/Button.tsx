@@ -1,0 +1,68 @@
+import { Button as HeroButton } from 'heroui-native/button';
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { Icon, type IconColor } from './Icon';
+
+const ICON_COLORS = {
+  primary: 'accent-foreground',
+  tertiary: 'foreground',
+  ghost: 'foreground',
+  danger: 'danger-foreground',
+  'danger-soft': 'danger',
+} satisfies Record<string, IconColor>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  variant?: keyof typeof ICON_COLORS;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+/** A pill button that grows with its label. */
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'primary',
+  isDisabled,
+  className,
+}: ButtonProps): ReactNode {
+  return (
+    <HeroButton
+      variant={variant}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      className={cn('h-auto min-h-12 px-5 py-2', className)}
+    >
+      {icon && <Icon icon={icon} color={ICON_COLORS[variant]} />}
+      <HeroButton.Label className="shrink text-center font-semibold">{label}</HeroButton.Label>
+    </HeroButton>
+  );
+}
+
+/** A round button whose `label` is only announced. */
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  variant = 'tertiary',
+  isDisabled,
+  className,
+}: ButtonProps & { icon: LucideIcon }): ReactNode {
+  return (
+    <HeroButton
+      isIconOnly
+      aria-label={label}
+      variant={variant}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      className={cn('size-11', className)}
+    >
+      <Icon icon={icon} color={ICON_COLORS[variant]} size={22} />
+    </HeroButton>
+  );
+}

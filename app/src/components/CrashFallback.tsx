@@ -1,0 +1,46 @@
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createI18n } from '@/i18n/createI18n';
+import { createFormatter } from '@/lib/formatter';
+import { resolveLanguage } from '@/lib/language';
+import { UnsupportedStoreVersionError } from '@/services/store/manifest';
+import type { Device } from '@/types/device.types';
+
+import { Text } from './Text';
+
+interface CrashFallbackProps {
+  device: Device;
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Depends on no provider and not on the store, since any of them may be what failed. */
+export function CrashFallback({ device, error, onRetry }: CrashFallbackProps): ReactNode {
+  const language = resolveLanguage('system', device.readSystemSettings().languageTags);
+  const { t } = createI18n(language, createFormatter(language, true));
+
+  useEffect(() => device.hideSplashScreen(), [device]);
+
+  return (
+    <View className="flex-1 items-center justify-center gap-3 bg-background p-6">
+      <Text role="heading" variant="heading" className="text-center">
+        {t('common.crash.title')}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {error instanceof UnsupportedStoreVersionError
+          ? t('common.crash.newerData')
+          : t('common.crash.description')}
+      </Text>
+      <Pressable
+        role="button"
+        onPress={() => onRetry()}
+        className="mt-3 min-h-12 justify-center rounded-3xl bg-foreground px-6 active:opacity-60"
+      >
+        <Text variant="strong" tone="background">
+          {t('common.crash.retry')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { Dialog as HeroDialog } from 'heroui-native/dialog';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
+
+const FADE_ANIMATION = { entering: FadeIn.duration(200), exiting: FadeOut.duration(100) };
+
+interface DialogProps {
+  title: string;
+  description: string;
+  /** Called on a tap outside and on the system's back action. */
+  onClose: () => void;
+  /** The dialog's buttons, and any content above them. */
+  children: ReactNode;
+}
+
+/** A modal dialog that is open while it is mounted. Its children render outside the navigation tree. */
+export function Dialog({ title, description, onClose, children }: DialogProps): ReactNode {
+  const { height } = useWindowDimensions();
+  return (
+    <HeroDialog isOpen onOpenChange={() => onClose()} className="absolute">
+      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+        <HeroDialog.Overlay accessible={false} tabIndex={-1} />
+        <KeyboardAvoidingView behavior="padding">
+          <HeroDialog.Content
+            isSwipeable={false}
+            animation={FADE_ANIMATION}
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-100 self-center p-0"
+          >
+            <ScrollView
+              style={{ maxHeight: height * 0.8 }}
+              contentContainerClassName="gap-2 p-5"
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+            >
+              <HeroDialog.Title className="font-bold">{title}</HeroDialog.Title>
+              <HeroDialog.Description className="mb-3">{description}</HeroDialog.Description>
+              {children}
+            </ScrollView>
+          </HeroDialog.Content>
+        </KeyboardAvoidingView>
+      </HeroDialog.Portal>
+    </HeroDialog>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GENERIC_CUP_ASSET } from '@/assets/stickers';
+
+import { LocalImage } from './LocalImage';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  description: string;
+  stickerAsset?: number;
+  /** The button that leads out of the empty state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  description,
+  stickerAsset = GENERIC_CUP_ASSET,
+  children,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center gap-4 px-4 py-8">
+      <LocalImage
+        source={stickerAsset}
+        style={{ width: 104, height: 104, transform: [{ rotate: '-6deg' }] }}
+      />
+      <View className="max-w-full gap-1">
+        <Text variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {description}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import Slider from '@react-native-community/slider';
+import { useThemeColor } from 'heroui-native/hooks';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLocale } from '@/contexts/useLocale';
+import { parseDecimal, toDecimalText } from '@/lib/decimal';
+import { roundToTenth } from '@/lib/rounding';
+
+import { NumberField, type TextFieldProps } from './TextField';
+
+/** The span of common values. The field accepts values outside it. */
+export interface SliderRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+/** A number field with a slider that types into it. */
+export function SliderField({ range, ...fieldProps }: TextFieldProps & { range: SliderRange }): ReactNode {
+  const { t } = useTranslation();
+  const { inputFormat } = useLocale();
+  const [accentColor, trackColor] = useThemeColor(['accent', 'border']);
+  const isSlidingRef = useRef(false);
+
+  const parsed = parseDecimal(fieldProps.value, inputFormat);
+  const sliderValue = parsed.ok ? Math.min(Math.max(parsed.value, range.min), range.max) : range.min;
+
+  function writeValue(value: number): void {
+    fieldProps.onChangeText(toDecimalText(roundToTenth(value), inputFormat));
+  }
+
+  function handleSlidingStart(): void {
+    isSlidingRef.current = true;
+  }
+
+  /** Only a drag writes to the field, so a typed value is never snapped to the slider's steps. */
+  function handleValueChange(value: number): void {
+    if (isSlidingRef.current) writeValue(value);
+  }
+
+  function handleSlidingComplete(value: number): void {
+    isSlidingRef.current = false;
+    writeValue(value);
+  }
+
+  return (
+    <View>
+      <NumberField {...fieldProps} />
+      <Slider
+        accessibilityLabel={t('common.slider', { label: fieldProps.label })}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        value={sliderValue}
+        onSlidingStart={handleSlidingStart}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
+        minimumTrackTintColor={accentColor}
+        maximumTrackTintColor={trackColor}
+        thumbTintColor={accentColor}
+        tapToSeek
+        style={{ height: 44, marginHorizontal: 4, marginBottom: -8 }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { type Context, createContext, useContext } from 'react';
+
+/** Returns a context and a hook that reads it and throws when no provider is above the caller. */
+export function createRequiredContext<Value>(contextName: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${contextName} has no provider`);
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}

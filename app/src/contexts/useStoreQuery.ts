@@ -1,0 +1,21 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+
+import type { Store } from '@/services/store/store';
+
+import { useServices } from './useServices';
+
+/**
+ * Reads from the store during the first render and again after every write. `queryKey` must hold every
+ * input of `read`, and `read` must not return undefined.
+ */
+export function useStoreQuery<Value>(queryKey: QueryKey, read: (store: Store) => Value): Value {
+  const { store } = useServices();
+  const readValue = (): Value => read(store);
+  const { data } = useQuery({
+    queryKey: ['store', ...queryKey],
+    queryFn: readValue,
+    initialData: readValue,
+    throwOnError: true,
+  });
+  return data as Value;
+}

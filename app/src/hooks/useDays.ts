@@ -1,0 +1,12 @@
+import { useStoreQuery } from '@/contexts/useStoreQuery';
+import type { CoffeeRecord } from '@/schemas/record.schema';
+import { type DayRecords, readDayRecords, readDays } from '@/services/day.service';
+import type { DateRange, LocalDate } from '@/types/time.types';
+
+export function useDayRecords(date: LocalDate): readonly CoffeeRecord[] {
+  return useStoreQuery(['day', date], (store) => readDayRecords(store, date));
+}
+
+export function useDays(range: DateRange): DayRecords[] {
+  return useStoreQuery(['days', range], (store) => readDays(store, range));
+}

@@ -1,0 +1,36 @@
+import { useToast } from 'heroui-native/toast';
+import { AccessibilityInfo } from 'react-native';
+
+import { type ToastAction, ToastCard } from '@/components/ToastCard';
+
+/** Also the length of the Undo window. */
+const TOAST_DURATION_MS = 5000;
+
+interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  action?: ToastAction;
+  /** Called when the toast is gone, after `action.onPress` if that was pressed. */
+  onHide?: () => void;
+}
+
+export function useShowToast(): (options: ToastOptions) => void {
+  const { toast } = useToast();
+
+  return ({ message, isError = false, action, onHide }) => {
+    AccessibilityInfo.announceForAccessibility(message);
+    toast.show({
+      duration: TOAST_DURATION_MS,
+      onHide,
+      component: ({ id, index, hide }) => (
+        <ToastCard
+          message={message}
+          isError={isError}
+          action={action}
+          isFirst={index === 0}
+          onDismiss={() => hide(id)}
+        />
+      ),
+    });
+  };
+}

@@ -1,0 +1,55 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { DenseText } from '@/components/Text';
+import type { GoalLevel } from '@/lib/goal';
+import type { LocalDate } from '@/types/time.types';
+
+/** A day at or over the goal differs in shape as well as in color. */
+const DOT_CLASSES: Record<GoalLevel, string> = {
+  under: 'rounded-full bg-accent',
+  over: 'rotate-45 rounded-xs bg-warning',
+  farOver: 'rounded-xs bg-danger',
+};
+
+const CELL_CLASSES = 'min-h-11 flex-1 items-center justify-center rounded-2xl active:bg-default';
+
+function getDotSize(cupCount: number): number {
+  return 3.5 + Math.min(cupCount, 5) * 1.5;
+}
+
+interface DayCellProps {
+  date: LocalDate;
+  today: LocalDate;
+  cupCount: number;
+  goalLevel: GoalLevel;
+  label: string;
+  hint: string | undefined;
+  onPress: (date: LocalDate) => void;
+}
+
+export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
+  const { date, today, cupCount, goalLevel, label, hint, onPress } = props;
+  const isToday = date === today;
+  const dotSize = getDotSize(cupCount);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      accessibilityState={{ selected: isToday }}
+      onPress={() => onPress(date)}
+      className={isToday ? `${CELL_CLASSES} bg-default` : CELL_CLASSES}
+    >
+      <DenseText tone={date > today ? 'muted' : 'foreground'} className={isToday ? 'font-bold' : undefined}>
+        {Number(date.slice(8))}
+      </DenseText>
+      <View className="h-3.5 justify-center">
+        {cupCount > 0 && (
+          <View className={DOT_CLASSES[goalLevel]} style={{ width: dotSize, height: dotSize }} />
+        )}
+      </View>
+    </Pressable>
+  );
+});

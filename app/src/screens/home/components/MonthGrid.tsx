@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DenseText } from '@/components/Text';
+import { useSettings } from '@/contexts/useSettings';
+import { useToday } from '@/contexts/useSystem';
+import { useDays } from '@/hooks/useDays';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getWeekRange, listDates, listMonthWeeks } from '@/lib/dates';
+import { getGoalLevel } from '@/lib/goal';
+import { sumRecords } from '@/lib/totals';
+import type { DateRange, LocalDate } from '@/types/time.types';
+
+import { DayCell } from './DayCell';
+
+export function MonthGrid({ range }: { range: DateRange }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const { weekStartsOn, dailyCaffeineGoalMg } = useSettings();
+  const today = useToday();
+  const recordsByDate = new Map(useDays(range).map(({ date, records }) => [date, records]));
+
+  function openDay(date: LocalDate): void {
+    navigation.navigate('Day', { date });
+  }
+
+  function renderCell(date: LocalDate | null, columnIndex: number): ReactNode {
+    if (date === null) return <View key={columnIndex} className="flex-1" />;
+    const { cupCount, caffeineMg } = sumRecords(recordsByDate.get(date) ?? []);
+    const goalLevel = getGoalLevel(caffeineMg, dailyCaffeineGoalMg);
+    return (
+      <DayCell
+        key={columnIndex}
+        date={date}
+        today={today}
+        cupCount={cupCount}
+        goalLevel={goalLevel}
+        label={`${formatDate(date, 'long')}, ${t('common.cupCount', { count: cupCount })}`}
+        hint={goalLevel === 'under' ? undefined : t(`home.ring.${goalLevel}`)}
+        onPress={openDay}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View aria-hidden className="flex-row pb-1">
+        {listDates(getWeekRange(today, weekStartsOn)).map((date) => (
+          <DenseText key={date} size="xs" tone="muted" className="flex-1 text-center font-semibold">
+            {formatDate(date, 'narrowWeekday')}
+          </DenseText>
+        ))}
+      </View>
+      {listMonthWeeks(range.startDate, weekStartsOn).map((week, weekIndex) => (
+        <View key={weekIndex} className="flex-row">
+          {week.map(renderCell)}
+        </View>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountFields } from '@/components/form/AmountFields';
+import { TextField } from '@/components/form/TextField';
+import { HeaderButton } from '@/components/HeaderButton';
+import { MainLayout } from '@/layouts/Main.layout';
+import type { StackScreenProps } from '@/types/navigation.types';
+
+import { CaffeineImpact } from './components/CaffeineImpact';
+import { PresetChips } from './components/PresetChips';
+import { StoredRecordActions } from './components/StoredRecordActions';
+import { TimeField } from './components/TimeField';
+import { useRecordForm } from './hooks/useRecordForm';
+
+export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
+  const { t } = useTranslation();
+  const { draft, issues, scrollViewRef, ...form } = useRecordForm(route.params);
+
+  return (
+    <MainLayout
+      kind="editor"
+      title={draft.storedRecord ? t('record.editTitle') : t('common.addRecord')}
+      headerAction={<HeaderButton label={t('common.save')} onPress={form.saveDraft} />}
+      scrollViewRef={scrollViewRef}
+    >
+      <PresetChips selectedPresetId={draft.presetId} onSelect={form.applyPreset} />
+      <TextField
+        label={t('record.drinkName')}
+        placeholder={t('record.drinkNamePlaceholder')}
+        value={draft.drinkName}
+        issue={issues.drinkName}
+        onChangeText={(drinkName) => form.editDraft({ drinkName })}
+      />
+      <TimeField consumedAt={draft.consumedAt} issue={issues.consumedAt} onChange={form.editDraft} />
+      <AmountFields draft={draft} issues={issues} onEdit={form.editAmounts} />
+      <CaffeineImpact draft={draft} />
+      <TextField
+        multiline
+        label={t('record.notes')}
+        placeholder={t('record.notesPlaceholder')}
+        value={draft.notes}
+        issue={issues.notes}
+        onChangeText={(notes) => form.editDraft({ notes })}
+      />
+      {draft.storedRecord && (
+        <StoredRecordActions
+          storedRecord={draft.storedRecord}
+          validateDraft={form.validateDraft}
+          onDeleted={form.closeForm}
+        />
+      )}
+    </MainLayout>
+  );
+}

@@ -1,0 +1,91 @@
+import { type RefObject, useRef, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { useLocale } from '@/contexts/useLocale';
+import { useServices } from '@/contexts/useServices';
+import { useNowMs } from '@/contexts/useSystem';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { usePresetName } from '@/hooks/usePresets';
+import { useTryWrite } from '@/hooks/useTryWrite';
+import { editDraftAmounts, parseRecordDraft, type RecordIssues, toDrinkDraft } from '@/lib/recordDraft';
+import type { AmountsDraft, RecordDraft } from '@/schemas/draft.schema';
+import type { Preset } from '@/schemas/preset.schema';
+import type { CoffeeRecord } from '@/schemas/record.schema';
+import { readPresetDrink } from '@/services/presetDrink.service';
+import { saveRecord } from '@/services/record.service';
+import type { RecordFormSource } from '@/types/navigation.types';
+
+import { useInitialDraft } from './useInitialDraft';
+
+interface RecordForm {
+  draft: RecordDraft;
+  /** Empty until the first attempt to save, and current from then on. */
+  issues: RecordIssues;
+  scrollViewRef: RefObject<ScrollView | null>;
+  editDraft: (edit: Partial<RecordDraft>) => void;
+  editAmounts: (edit: Partial<AmountsDraft>) => void;
+  applyPreset: (preset: Preset) => void;
+  /** Returns the record that the draft describes, or shows the issues and returns null. */
+  validateDraft: () => CoffeeRecord | null;
+  saveDraft: () => void;
+  closeForm: () => void;
+}
+
+export function useRecordForm(source: RecordFormSource): RecordForm {
+  const { store } = useServices();
+  const { inputFormat } = useLocale();
+  const nowMs = useNowMs();
+  const getPresetName = usePresetName();
+  const tryWrite = useTryWrite();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  const initialDraft = useInitialDraft(source);
+  const [draft, setDraft] = useState(initialDraft);
+  const [shouldShowIssues, setShouldShowIssues] = useState(false);
+  const isDirty = source.mode === 'restore' || JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const closeForm = useDiscardGuard(isDirty);
+
+  function editDraft(edit: Partial<RecordDraft>): void {
+    setDraft((currentDraft) => ({ ...currentDraft, ...edit }));
+  }
+
+  function editAmounts(edit: Partial<AmountsDraft>): void {
+    setDraft((currentDraft) => editDraftAmounts(currentDraft, edit, inputFormat));
+  }
+
+  function applyPreset(preset: Preset): void {
+    const drink = readPresetDrink(store, preset, getPresetName(preset), draft.currency);
+    editDraft(toDrinkDraft(drink, preset, inputFormat));
+  }
+
+  function validateDraft(): CoffeeRecord | null {
+    const parsed = parseRecordDraft(draft, inputFormat, Date.now());
+    Keyboard.dismiss();
+    if (parsed.ok) return parsed.value;
+    setShouldShowIssues(true);
+    if (parsed.error.drinkName ?? parsed.error.consumedAt) scrollViewRef.current?.scrollTo({ y: 0 });
+    return null;
+  }
+
+  function saveDraft(): void {
+    const record = validateDraft();
+    if (record === null) return;
+    // An unchanged record keeps its `updatedAt`, so it cannot win a merge against a real edit.
+    const isUnchanged = draft.storedRecord !== null && !isDirty;
+    if (isUnchanged || tryWrite(() => saveRecord(store, record, draft.storedRecord?.localDate))) closeForm();
+  }
+
+  const validation = shouldShowIssues ? parseRecordDraft(draft, inputFormat, nowMs) : null;
+  const issues = validation?.ok === false ? validation.error : {};
+  return {
+    draft,
+    issues,
+    scrollViewRef,
+    editDraft,
+    editAmounts,
+    applyPreset,
+    validateDraft,
+    saveDraft,
+    closeForm,
+  };
+}
