@@ -1,0 +1,30 @@
+import type { Preset } from '@/schemas/preset.schema';
+import type { CoffeeRecord } from '@/schemas/record.schema';
+import type { Settings } from '@/schemas/settings.schema';
+import { StagedGeneration } from '@/services/generation.service';
+import { PRESETS_ENTRY } from '@/services/preset.service';
+import { createDayChange } from '@/services/record.service';
+import type { Persistence } from '@/services/services.types';
+import { CHANGED_SETTINGS_ENTRY } from '@/services/settings.service';
+import { createChange } from '@/services/store/entry';
+import type { LocalDate } from '@/types/time.types';
+
+interface Dataset {
+  records: readonly CoffeeRecord[];
+  presets?: readonly Preset[];
+  settings?: Partial<Settings>;
+}
+
+/** Replaces the store's data with `dataset`. */
+export function writeDataset(persistence: Persistence, dataset: Dataset): void {
+  const recordsByDate = new Map<LocalDate, CoffeeRecord[]>();
+  for (const record of dataset.records) {
+    recordsByDate.set(record.localDate, [...(recordsByDate.get(record.localDate) ?? []), record]);
+  }
+
+  const generation = new StagedGeneration(persistence);
+  recordsByDate.forEach((records, date) => generation.write(createDayChange(date, records)));
+  generation.write(createChange(PRESETS_ENTRY, dataset.presets ?? null));
+  generation.write(createChange(CHANGED_SETTINGS_ENTRY, dataset.settings ?? null));
+  generation.commit([]);
+}

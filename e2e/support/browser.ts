@@ -1,0 +1,28 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import { getChromePath } from 'chrome-launcher';
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  reducedMotion: 'reduce',
+} satisfies BrowserContextOptions;
+
+function findChromium(): string {
+  try {
+    return process.env.CHROMIUM_PATH || getChromePath();
+  } catch (cause) {
+    throw new Error(
+      'Chromium was not found. Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.',
+      { cause },
+    );
+  }
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    // Only loopback resolves, so neither the app nor Chromium's background services reach the network.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+  };
+}

@@ -1,0 +1,61 @@
+import { BUILT_IN_PRESETS } from '../../app/src/lib/builtInPresets';
+import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/timeZone';
+import type { Preset } from '../../app/src/schemas/preset.schema';
+import type { CoffeeRecord } from '../../app/src/schemas/record.schema';
+import { buildRecord } from '../../app/test/builders';
+import type { Seed } from '../../dev/preview.types';
+
+export interface PartialSeed extends Omit<Seed, 'records' | 'presets'> {
+  /** `consumedAt` may omit its offset, and defaults to 09:00 on `localDate`, which defaults to today. */
+  records?: Partial<CoffeeRecord>[];
+  /** Changes to a built-in preset when `id` names one, otherwise a custom preset. */
+  presets?: Partial<Preset>[];
+}
+
+const LOCAL_DATE_TIME_PATTERN = /^(.{10}T\d\d:\d\d)(?::(\d\d))?$/;
+
+/** Parses an ISO timestamp. One without an offset is a clock time in `timeZone`. */
+export function parseInstantMs(timestamp: string, timeZone: string): number {
+  const [, dateTime, seconds = 0] = LOCAL_DATE_TIME_PATTERN.exec(timestamp) ?? [];
+  return dateTime ? toInstantMs(dateTime, timeZone) + Number(seconds) * 1000 : Date.parse(timestamp);
+}
+
+function completeRecord(record: Partial<CoffeeRecord>, today: string, timeZone: string): CoffeeRecord {
+  const timestamp = record.consumedAt ?? `${record.localDate ?? today}T09:00`;
+  const consumedAt = LOCAL_DATE_TIME_PATTERN.test(timestamp)
+    ? toZonedTimestamp(parseInstantMs(timestamp, timeZone), timeZone)
+    : timestamp;
+  return buildRecord({ ...record, consumedAt });
+}
+
+function completePreset(preset: Partial<Preset>, index: number): Preset {
+  const defaults: Preset = BUILT_IN_PRESETS.find(({ id }) => id === preset.id) ?? {
+    id: `preset-${index}`,
+    name: 'House blend',
+    builtIn: false,
+    defaultSizeMl: 240,
+    caffeineMg: 100,
+    sugarG: 0,
+    priceMinor: null,
+    sortOrder: BUILT_IN_PRESETS.length + index,
+    stickerState: 'none',
+    stickerOriginalUri: null,
+    stickerExtractedUri: null,
+    updatedAt: '2027-01-01T00:00:00.000Z',
+  };
+  return { ...defaults, ...preset };
+}
+
+export function completeSeed(seed: PartialSeed, nowMs: number, timeZone: string): Seed {
+  const today = toZonedTimestamp(nowMs, timeZone).slice(0, 10);
+  return {
+    ...seed,
+    records: seed.records?.map((record) => completeRecord(record, today, timeZone)),
+    presets: seed.presets?.map(completePreset),
+    // Playwright would serialize a Buffer through its `toJSON`.
+    images: Object.fromEntries(
+      Object.entries(seed.images ?? {}).map(([name, bytes]) => [name, new Uint8Array(bytes)]),
+    ),
+    controls: { extractorMode: 'success', ...seed.controls },
+  };
+}
