@@ -13,6 +13,7 @@ const DEFAULT_CONTROLS: Controls = {
   isOffline: false,
   isDiskFull: false,
   extractorMode: EXTRACT_URL ? 'server' : 'success',
+  extractUrl: EXTRACT_URL,
   fontScale: 1,
 };
 

@@ -34,3 +34,8 @@
     position: relative;
   }
 }
+
+/* A phone stops scrolling when a drag starts. A browser decides at touch start, from this property. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}

@@ -14,6 +14,8 @@ export interface Controls {
   isOffline: boolean;
   isDiskFull: boolean;
   extractorMode: ExtractorMode;
+  /** The address that the `server` mode hands to the app's HTTP adapter. */
+  extractUrl: string | undefined;
   fontScale: number;
 }
 

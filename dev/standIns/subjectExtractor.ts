@@ -3,7 +3,7 @@ import { createHttpSubjectExtractor } from '@cupfolio/app/device/subjectExtracto
 import type { SubjectExtractor } from '@/types/media.types';
 
 import { createBlob, readBlobBytes } from '../browser/blobs';
-import { EXTRACT_URL, readControls } from '../controls';
+import { readControls } from '../controls';
 import { countCall } from './callCounts';
 import { isPreviewOnline } from './network';
 
@@ -37,9 +37,9 @@ async function extractSubject(pngBytes: Uint8Array, signal: AbortSignal): Promis
   countCall('extractSubject');
   if (!(await isPreviewOnline())) throw new TypeError('Network request failed');
 
-  const { extractorMode } = readControls();
-  if (extractorMode === 'server' && EXTRACT_URL) {
-    return createHttpSubjectExtractor(EXTRACT_URL).extractSubject(pngBytes, signal);
+  const { extractorMode, extractUrl } = readControls();
+  if (extractorMode === 'server' && extractUrl) {
+    return createHttpSubjectExtractor(extractUrl).extractSubject(pngBytes, signal);
   }
   await waitUnlessAborted(extractorMode === 'delay' ? DELAYED_RESPONSE_TIME_MS : RESPONSE_TIME_MS, signal);
   if (extractorMode === 'refusal') throw new Error('Extraction failed with status 422');

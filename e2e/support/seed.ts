@@ -1,4 +1,5 @@
 import { BUILT_IN_PRESETS } from '../../app/src/lib/builtInPresets';
+import { SORT_ORDER_STEP } from '../../app/src/lib/presetOrder';
 import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/timeZone';
 import type { Preset } from '../../app/src/schemas/preset.schema';
 import type { CoffeeRecord } from '../../app/src/schemas/record.schema';
@@ -37,7 +38,7 @@ function completePreset(preset: Partial<Preset>, index: number): Preset {
     caffeineMg: 100,
     sugarG: 0,
     priceMinor: null,
-    sortOrder: BUILT_IN_PRESETS.length + index,
+    sortOrder: (BUILT_IN_PRESETS.length + index) * SORT_ORDER_STEP,
     stickerState: 'none',
     stickerOriginalUri: null,
     stickerExtractedUri: null,
