@@ -1,5 +1,69 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function PresetEditorScreen(): ReactNode {
-  return null;
+import { Button } from '@/components/Button';
+import { AmountFields } from '@/components/form/AmountFields';
+import { TextField } from '@/components/form/TextField';
+import { HeaderButton } from '@/components/HeaderButton';
+import { Text } from '@/components/Text';
+import { MainLayout } from '@/layouts/Main.layout';
+import type { StackScreenProps } from '@/types/navigation.types';
+
+import { StickerSlot } from './components/StickerSlot';
+import { useIssueScroll } from './hooks/useIssueScroll';
+import { usePresetEditor } from './hooks/usePresetEditor';
+
+export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { scrollViewRef, handleTopSectionLayout, scrollToIssue } = useIssueScroll();
+  const { preset, draft, issues, ...editor } = usePresetEditor(route.params.presetId, scrollToIssue);
+  const isNew = route.params.presetId === undefined;
+
+  return (
+    <MainLayout
+      kind="editor"
+      title={isNew ? t('presets.add') : t('presets.editTitle')}
+      headerAction={<HeaderButton label={t('common.save')} onPress={editor.saveDraft} />}
+      scrollViewRef={scrollViewRef}
+    >
+      <View onLayout={handleTopSectionLayout} className="gap-3">
+        <TextField
+          label={t('record.drinkName')}
+          placeholder={t('presets.namePlaceholder')}
+          value={draft.name}
+          issue={issues.name}
+          onChangeText={(name) => editor.editDraft({ name })}
+        />
+        <StickerSlot preset={preset} editor={editor.sticker} />
+      </View>
+      <AmountFields draft={draft} issues={issues} onEdit={editor.editDraft} />
+      <Text variant="detail" tone="muted" className="px-1">
+        {t('presets.valuesHint')}
+      </Text>
+      {preset.builtIn && (
+        <Text variant="detail" tone="muted" className="px-1">
+          {t('presets.typicalValues')}
+        </Text>
+      )}
+      {editor.canResetValues && (
+        <Button
+          variant="tertiary"
+          icon={RotateCcw}
+          label={t('presets.resetValues')}
+          onPress={editor.resetValues}
+        />
+      )}
+      {!preset.builtIn && !isNew && (
+        <Button
+          variant="danger-soft"
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={editor.confirmDelete}
+        />
+      )}
+    </MainLayout>
+  );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,11 @@ export function GeneralGroup(): ReactNode {
         title={t('settings.language.title')}
         value={language === undefined ? t('settings.language.system') : LANGUAGE_NAMES[language]}
         onPress={() => navigation.navigate('Language')}
+      />
+      <SettingsRow
+        icon={ShieldCheck}
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </SettingsGroup>
   );

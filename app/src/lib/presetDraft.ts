@@ -1,0 +1,81 @@
+import type { AmountsDraft } from '@/schemas/draft.schema';
+import { drinkNameSchema } from '@/schemas/fields.schema';
+import type { Preset } from '@/schemas/preset.schema';
+import type { Result } from '@/types/result.types';
+
+import { type InputFormat, toMoneyText } from './amountInput';
+import { type Amounts, parseAmountsDraft, toAmountsDraft } from './amountsDraft';
+import { BUILT_IN_PRESETS } from './builtInPresets';
+import { combineFieldResults, type FieldIssues, validateValue } from './validation';
+
+/** The preset editor's text fields, as typed. */
+export interface PresetDraft extends AmountsDraft {
+  name: string;
+}
+
+type PresetValues = Pick<
+  Preset,
+  'name' | 'defaultSizeMl' | 'caffeineMg' | 'sugarG' | 'priceMinor' | 'currency'
+>;
+
+export type PresetIssues = FieldIssues<Amounts & { name: string }>;
+
+/** How the editor presents a preset to this user. */
+export interface PresetFormat {
+  inputFormat: InputFormat;
+  /** The currency of a preset that has none. */
+  defaultCurrency: string;
+  getPresetName: (preset: Preset) => string;
+}
+
+export function findBuiltInPreset(presetId: string): Preset | undefined {
+  return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
+}
+
+export function toPresetDraft(preset: Preset, format: PresetFormat): PresetDraft {
+  const { priceMinor, currency = format.defaultCurrency } = preset;
+  const amounts = { ...preset, cupSizeMl: preset.defaultSizeMl, priceMinor: 0 };
+  return {
+    ...toAmountsDraft(amounts, currency, format.inputFormat),
+    priceText: priceMinor === null ? '' : toMoneyText(priceMinor, currency, format.inputFormat),
+    name: format.getPresetName(preset),
+  };
+}
+
+/** A built-in preset's translated name maps back to its English one, so that it stays translated. */
+function toStoredName(typedName: string, preset: Preset, { getPresetName }: PresetFormat): string {
+  const namesake = [preset, findBuiltInPreset(preset.id)].find(
+    (candidate) => candidate !== undefined && getPresetName(candidate) === typedName,
+  );
+  return namesake?.name ?? typedName;
+}
+
+/** Parses the edited fields of `preset`. A blank price is null, which differs from a price of 0. */
+export function parsePresetDraft(
+  draft: PresetDraft,
+  preset: Preset,
+  format: PresetFormat,
+): Result<PresetValues, PresetIssues> {
+  const fields = combineFieldResults({
+    ...parseAmountsDraft(draft, format.inputFormat),
+    name: validateValue(drinkNameSchema, draft.name),
+  });
+  if (!fields.ok) return fields;
+
+  const { name, cupSizeMl, caffeineMg, sugarG, priceMinor } = fields.value;
+  const hasPrice = draft.priceText.trim() !== '';
+  const values = {
+    name: toStoredName(name, preset, format),
+    defaultSizeMl: cupSizeMl,
+    caffeineMg,
+    sugarG,
+    priceMinor: hasPrice ? priceMinor : null,
+    currency: hasPrice ? draft.currency : undefined,
+  };
+  return { ok: true, value: values };
+}
+
+/** True when applying `changes` would leave `preset` as it is. */
+export function hasPresetValues(preset: Preset, changes: Partial<Preset>): boolean {
+  return (Object.keys(changes) as (keyof Preset)[]).every((field) => preset[field] === changes[field]);
+}

@@ -1,0 +1,60 @@
+import ImageUp from 'lucide-react-native/icons/image-up';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { listPresetImages } from '@/lib/imageNames';
+import type { Preset } from '@/schemas/preset.schema';
+
+import type { StickerEditor } from '../hooks/useStickerEditor';
+import { DefaultStickerCard } from './DefaultStickerCard';
+import { StickerVariants } from './StickerVariants';
+import { UploadPanel } from './UploadPanel';
+
+export function StickerSlot({ preset, editor }: { preset: Preset; editor: StickerEditor }): ReactNode {
+  const { t } = useTranslation();
+  const [isUploadOpen, setIsUploadOpen] = useState(false);
+  const editedPreset = { ...preset, ...editor.changes };
+  const hasUpload = listPresetImages(editedPreset).length > 0;
+
+  const actions = !isUploadOpen && (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="tertiary"
+        icon={ImageUp}
+        label={hasUpload ? t('presets.sticker.replace') : t('presets.sticker.upload')}
+        onPress={() => setIsUploadOpen(true)}
+        className="max-w-full grow"
+      />
+      {hasUpload && (
+        <Button
+          variant="tertiary"
+          icon={preset.builtIn ? RotateCcw : X}
+          label={preset.builtIn ? t('presets.sticker.reset') : t('presets.sticker.remove')}
+          onPress={editor.resetSticker}
+          className="max-w-full grow"
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FieldFrame label={t('presets.sticker.title')}>
+      <View className="gap-2">
+        {hasUpload ? (
+          <>
+            <StickerVariants sticker={editedPreset} editor={editor} />
+            {actions}
+          </>
+        ) : (
+          <DefaultStickerCard preset={editedPreset}>{actions}</DefaultStickerCard>
+        )}
+        {isUploadOpen && <UploadPanel onUpload={editor.applyUpload} onClose={() => setIsUploadOpen(false)} />}
+      </View>
+    </FieldFrame>
+  );
+}
