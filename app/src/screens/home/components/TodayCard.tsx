@@ -6,17 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Metric } from '@/components/Metric';
+import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useDayRecords } from '@/hooks/useDays';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { sumRecords } from '@/lib/totals';
 
+import { BedtimeMetric } from './BedtimeMetric';
 import { CaffeineRing } from './CaffeineRing';
 
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, formatSpend } = useFormatter();
+  const { isBedtimeEstimateEnabled } = useSettings();
   const isSingleColumn = useIsSingleColumn();
   const totals = sumRecords(useDayRecords(useToday()));
 
@@ -28,6 +31,7 @@ export function TodayCard(): ReactNode {
       <View className={isSingleColumn ? 'w-full gap-3' : 'shrink gap-2'}>
         <Metric icon={Coffee} label={t('home.cupsToday')} values={[formatNumber(totals.cupCount)]} />
         <Metric icon={Wallet} label={t('common.spent')} values={formatSpend(totals.spend)} />
+        {isBedtimeEstimateEnabled && <BedtimeMetric />}
       </View>
     </Surface>
   );

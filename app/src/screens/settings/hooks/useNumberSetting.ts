@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { TextFieldProps } from '@/components/form/TextField';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import type { AmountResult } from '@/lib/amountInput';
+
+import { useSettingsEditor } from './useSettingsEditor';
 
 interface NumberSetting {
   fieldProps: Pick<TextFieldProps, 'value' | 'issue' | 'onChangeText'>;
@@ -17,16 +16,13 @@ export function useNumberSetting(
   initialText: string,
   parseText: (text: string) => AmountResult,
 ): NumberSetting {
-  const updateSettings = useUpdateSettings();
   const [text, setText] = useState(initialText);
   const isDirty = text !== initialText;
-  const closeScreen = useDiscardGuard(isDirty);
+  const saveChanges = useSettingsEditor(isDirty);
   const parsed = parseText(text);
 
   function saveSetting(): void {
-    if (!parsed.ok) return;
-    Keyboard.dismiss();
-    if (!isDirty || updateSettings({ [settingName]: parsed.value })) closeScreen();
+    if (parsed.ok) saveChanges(isDirty ? { [settingName]: parsed.value } : {});
   }
 
   return {

@@ -1,0 +1,27 @@
+import { Surface } from 'heroui-native/surface';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface SectionCardProps {
+  title: string;
+  /** A 44-point control beside the title. */
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+/** A card with a heading. */
+export function SectionCard({ title, trailing, children }: SectionCardProps): ReactNode {
+  return (
+    <Surface className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text role="heading" aria-level={2} variant="strong" className="max-w-full">
+          {title}
+        </Text>
+        {trailing && <View className="-my-2.5 max-w-full">{trailing}</View>}
+      </View>
+      {children}
+    </Surface>
+  );
+}

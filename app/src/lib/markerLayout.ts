@@ -1,0 +1,23 @@
+export interface MarkerBox {
+  centerX: number;
+  width: number;
+}
+
+/**
+ * Returns a left edge for each of `boxes`, which are sorted by `centerX`, so that all are inside `rowWidth` and
+ * none overlap. Boxes that are together wider than the row overlap evenly.
+ */
+export function layOutMarkers(boxes: readonly MarkerBox[], rowWidth: number): number[] {
+  const lastWidth = boxes.at(-1)?.width ?? 0;
+  const leadingWidth = boxes.slice(0, -1).reduce((sum, { width }) => sum + width, 0);
+  const advanceRatio = leadingWidth === 0 ? 1 : Math.min((rowWidth - lastWidth) / leadingWidth, 1);
+
+  let minLeft = 0;
+  let maxLeft = rowWidth - lastWidth - leadingWidth * advanceRatio;
+  return boxes.map(({ centerX, width }) => {
+    const left = Math.max(Math.min(centerX - width / 2, maxLeft), minLeft);
+    minLeft = left + width * advanceRatio;
+    maxLeft += width * advanceRatio;
+    return left;
+  });
+}

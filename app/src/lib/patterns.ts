@@ -1,0 +1,46 @@
+import type { CoffeeRecord } from '@/schemas/record.schema';
+
+import { groupByKey } from './grouping';
+import { getMeasureValue, type Measure } from './measures';
+import type { Money } from './money';
+import { normalizeSearchText } from './searchText';
+import { getConsumedDateTime, getTimePart } from './timeZone';
+import { sumRecords } from './totals';
+
+export interface RankedDrink {
+  drinkName: string;
+  presetId: string | null;
+  value: number;
+}
+
+/**
+ * Ranks the drinks of time-sorted `records` by `measure`, without those whose value is zero. Names that differ
+ * only in case or accents are one drink, which takes the name and preset of its latest record.
+ */
+export function rankDrinks(records: readonly CoffeeRecord[], measure: Measure): RankedDrink[] {
+  const groups = groupByKey([...records].reverse(), ({ drinkName }) => normalizeSearchText(drinkName));
+  return [...groups.values()]
+    .map((group) => ({
+      drinkName: group[0].drinkName,
+      presetId: group[0].presetId,
+      value: getMeasureValue(sumRecords(group), measure),
+    }))
+    .filter(({ value }) => value > 0)
+    .sort((first, second) => second.value - first.value);
+}
+
+/** Returns 24 counts, indexed by the clock hour at which the cups were drunk. */
+export function countCupsByHour(records: readonly CoffeeRecord[], timeZone: string): number[] {
+  const recordsByHour = groupByKey(records, ({ consumedAt }) =>
+    Number(getTimePart(getConsumedDateTime(consumedAt, timeZone)).slice(0, 2)),
+  );
+  return Array.from({ length: 24 }, (_, hour) => recordsByHour.get(hour)?.length ?? 0);
+}
+
+/** Divides the spend in each currency by the number of cups logged in that currency, free ones included. */
+export function listSpendPerCup(records: readonly CoffeeRecord[]): Money[] {
+  return sumRecords(records).spend.map(({ amountMinor, currency }) => ({
+    amountMinor: Math.round(amountMinor / records.filter((record) => record.currency === currency).length),
+    currency,
+  }));
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/Text';
+import { useNowMs } from '@/contexts/useSystem';
+import { type BedtimeModel, getBedtimeBand } from '@/lib/bedtime';
+import { findPeak } from '@/lib/caffeineModel';
+
+import { useFormatInstant } from '../hooks/useFormatInstant';
+
+/** One sentence on tonight's sleep. After bedtime it judges the rest of the night. */
+export function BedtimeSummary({ model }: { model: BedtimeModel }): ReactNode {
+  const { t } = useTranslation();
+  const formatInstant = useFormatInstant();
+  const nowMs = useNowMs();
+  const { bedtimeMs } = model.window;
+  const band = getBedtimeBand(findPeak(model.doses, Math.max(bedtimeMs, nowMs), model.halfLifeHours).levelMg);
+  const timingKey = nowMs < bedtimeMs ? 'beforeBedtime' : 'afterBedtime';
+  return (
+    <Text variant="strong">{t(`caffeine.${timingKey}.${band}`, { time: formatInstant(bedtimeMs) })}</Text>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Bar } from '@/components/chart/Bars';
+import { useSettings } from '@/contexts/useSettings';
+import { useToday } from '@/contexts/useSystem';
+import { useFormatter } from '@/hooks/useFormatter';
+import { capitalizeFirstLetter } from '@/lib/formatter';
+import { getGoalLevel } from '@/lib/goal';
+import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/measures';
+import { containsDate, type PeriodSummary, summarizeSubperiods } from '@/lib/periodSummary';
+import type { LocalDate, PeriodUnit } from '@/types/time.types';
+
+import type { PeriodData } from './usePeriodData';
+import { useStatsFormatter } from './useStatsFormatter';
+
+export interface PeriodBar extends Bar, PeriodSummary {
+  /** The name of the day or month. */
+  title: string;
+  /** The value, followed by the goal's status when it is reached. */
+  valueText: string;
+  /** Null for a bar without a label on the axis. */
+  axisText: string | null;
+  isCurrent: boolean;
+}
+
+interface ChartSeries {
+  bars: PeriodBar[];
+  /** The goal for caffeine, and the daily average for any other measure. */
+  reference: { value: number; label: string } | null;
+}
+
+/** A bar is a day's total, or in a year a month's daily average, so that one reference line fits every unit. */
+export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Measure): ChartSeries {
+  const { t } = useTranslation();
+  const { formatDate, formatDay, formatNumber } = useFormatter();
+  const { formatMeasure, formatRange } = useStatsFormatter();
+  const goalMg = useSettings().dailyCaffeineGoalMg;
+  const today = useToday();
+  const isMonthly = unit === 'year';
+  const hasGoal = measure.kind === 'caffeine';
+
+  function getAxisText(date: LocalDate, index: number): string | null {
+    if (unit === 'week') return formatDate(date, 'narrowWeekday');
+    if (unit === 'month') return index % 7 === 0 ? formatNumber(index + 1) : null;
+    // Japanese and Korean narrow month names (12月) are wider than a bar's slot.
+    const monthName = formatDate(date, 'narrowMonth');
+    return monthName.length === 1 ? monthName : formatNumber(index + 1);
+  }
+
+  function toBar(summary: PeriodSummary, index: number): PeriodBar {
+    const { range, totals } = summary;
+    const value = isMonthly ? getDailyAverage(summary, measure) : getMeasureValue(totals, measure);
+    const amount = formatMeasure(value, measure);
+    const goalLevel = hasGoal ? getGoalLevel(value ?? 0, goalMg) : 'under';
+    const valueParts = [isMonthly && value !== null ? t('stats.perDay', { amount }) : amount];
+    if (goalLevel !== 'under') valueParts.push(t(`home.ring.${value === goalMg ? 'reached' : goalLevel}`));
+    return {
+      ...summary,
+      value: value ?? 0,
+      goalLevel,
+      title: isMonthly ? capitalizeFirstLetter(formatRange(range)) : formatDay(range.startDate, 'medium'),
+      valueText: valueParts.join(', '),
+      axisText: getAxisText(range.startDate, index),
+      isCurrent: containsDate(range, today),
+    };
+  }
+
+  const referenceValue = hasGoal ? goalMg : (getDailyAverage(data, measure) ?? 0);
+  const referenceLabel = t(hasGoal ? 'stats.chart.goal' : 'stats.chart.average', {
+    amount: formatMeasure(referenceValue, measure),
+  });
+  return {
+    bars: summarizeSubperiods(data.records, unit, data.range, today).map(toBar),
+    reference: referenceValue > 0 ? { value: referenceValue, label: referenceLabel } : null,
+  };
+}
