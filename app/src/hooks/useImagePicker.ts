@@ -1,13 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '@/contexts/useServices';
 import { discardImages } from '@/services/image.service';
-import { type PickedImageFailure, storePickedImage } from '@/services/pickedImage.service';
+import { type PickedImageFailure, storePendingImage, storePickedImage } from '@/services/pickedImage.service';
 import type { ImageEncodeOptions, ImageSourceKind } from '@/types/media.types';
+import type { Result } from '@/types/result.types';
 
 import { useImagePermissions } from './useImagePermissions';
+import { useIsMounted } from './useIsMounted';
 import { useShowToast } from './useShowToast';
 
 export interface ImagePickerState {
@@ -22,6 +24,8 @@ interface ImagePickerControls extends ImagePickerState {
    * Resolves to null on cancel, after a failure that the user has been told of, and after unmount.
    */
   pickImage: (source: ImageSourceKind) => Promise<string | null>;
+  /** Like `pickImage`, for a photo that was taken while the system had killed the app. */
+  collectPendingImage: () => Promise<string | null>;
 }
 
 export function useImagePicker(encoding: ImageEncodeOptions): ImagePickerControls {
@@ -30,17 +34,17 @@ export function useImagePicker(encoding: ImageEncodeOptions): ImagePickerControl
   const showToast = useShowToast();
   const { deniedSources, reportRefusal } = useImagePermissions();
   const [activeSource, setActiveSource] = useState<ImageSourceKind | null>(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   function showFailure(failure: PickedImageFailure | 'camera'): null {
     showToast({ message: t(`photo.failure.${failure}`), isError: true });
+    return null;
+  }
+
+  function unwrapStoredImage(stored: Result<string, PickedImageFailure>): string | null {
+    if (!stored.ok) return showFailure(stored.error);
+    if (isMounted()) return stored.value;
+    discardImages(services, [stored.value]);
     return null;
   }
 
@@ -49,12 +53,7 @@ export function useImagePicker(encoding: ImageEncodeOptions): ImagePickerControl
     if (picked === null) return showFailure(source === 'camera' ? 'camera' : 'unreadable');
     if (picked.status === 'denied') reportRefusal(source);
     if (picked.status !== 'picked') return null;
-
-    const stored = await storePickedImage(services, picked.uri, encoding);
-    if (!stored.ok) return showFailure(stored.error);
-    if (isMountedRef.current) return stored.value;
-    discardImages(services, [stored.value]);
-    return null;
+    return unwrapStoredImage(await storePickedImage(services, picked.uri, encoding));
   }
 
   function pickImage(source: ImageSourceKind): Promise<string | null> {
@@ -63,5 +62,12 @@ export function useImagePicker(encoding: ImageEncodeOptions): ImagePickerControl
     return pickAndStoreImage(source).finally(() => setActiveSource(null));
   }
 
-  return { deniedSources, activeSource, pickImage };
+  async function collectPendingImage(): Promise<string | null> {
+    setActiveSource('camera');
+    const stored = await storePendingImage(services, encoding);
+    setActiveSource(null);
+    return stored && unwrapStoredImage(stored);
+  }
+
+  return { deniedSources, activeSource, pickImage, collectPendingImage };
 }

@@ -1,18 +1,37 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useThemeColor } from 'heroui-native/hooks';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUniwind } from 'uniwind';
 
 import { useServices } from '@/contexts/useServices';
+import { discardStoredDraft, readRestorableDraft } from '@/services/draft.service';
+import type { Store } from '@/services/store/store';
+import type { RecordFormSource } from '@/types/navigation.types';
 
 import { RootStack } from './RootStack';
+
+/** Reopens the record form that was open when the system killed the app. */
+function createInitialState(store: Store): InitialState | undefined {
+  const draft = readRestorableDraft(store);
+  if (draft === null) return undefined;
+  const params: RecordFormSource = { mode: 'restore', draft };
+  return { routes: [{ name: 'Tabs' }, { name: 'Record', params }] };
+}
 
 /** The splash screen stays until the first screen has rendered in the user's theme and language. */
 export function Navigation(): ReactNode {
   const { t } = useTranslation();
-  const { hideSplashScreen, setRootBackgroundColor } = useServices();
+  const services = useServices();
+  const { store, hideSplashScreen, setRootBackgroundColor } = services;
+  const [initialState] = useState(() => createInitialState(store));
   const isDark = useUniwind().theme === 'dark';
   const background = useThemeColor('background');
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -21,8 +40,15 @@ export function Navigation(): ReactNode {
     void setRootBackgroundColor(background);
   }, [background, setRootBackgroundColor]);
 
+  // The form cannot do this on unmount: Android also unmounts it when it destroys the activity behind the camera.
+  function discardDraftOfClosedForm(state: NavigationState | undefined): void {
+    if (state?.routes.every(({ name }) => name !== 'Record')) discardStoredDraft(services);
+  }
+
   return (
     <NavigationContainer
+      initialState={initialState}
+      onStateChange={discardDraftOfClosedForm}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={hideSplashScreen}

@@ -29,3 +29,17 @@ export async function storePickedImage(
     services.files.deleteTemporaryFile(pickedUri);
   }
 }
+
+/**
+ * Like `storePickedImage`, for an image that was picked while the system had killed the app. Resolves to null
+ * when there is none. Then deletes the previous process's temporary files, which can hold GPS metadata.
+ */
+export async function storePendingImage(
+  services: Services,
+  encoding: ImageEncodeOptions,
+): Promise<Result<string, PickedImageFailure> | null> {
+  const pendingUri = await services.imagePicker.getPendingImageUri().catch(() => null);
+  const result = pendingUri === null ? null : await storePickedImage(services, pendingUri, encoding);
+  runCatching(() => services.files.clearTemporaryFiles());
+  return result;
+}

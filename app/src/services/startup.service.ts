@@ -1,12 +1,27 @@
+import { listRecordImages } from '@/lib/imageNames';
 import { runCatching } from '@/lib/result';
 import type { Device } from '@/types/device.types';
 
+import { discardStoredDraft, readRestorableDraft } from './draft.service';
 import { deleteExpiredExports } from './exportFile.service';
 import { sweepGenerations } from './generation.service';
 import { discardUnreferencedImages } from './image.service';
 import type { Services } from './services.types';
 import { storeInitialCurrency } from './settings.service';
 import { Store } from './store/store';
+
+/** Deletes the images that neither an owner nor a restorable draft needs, and the pickers' leftovers. */
+function sweepImages(services: Services): void {
+  const draft = readRestorableDraft(services.store);
+  if (draft !== null) {
+    // A pending photo may be among the temporary files, so `storePendingImage` clears those.
+    discardUnreferencedImages(services, listRecordImages(draft));
+    return;
+  }
+  discardStoredDraft(services);
+  discardUnreferencedImages(services);
+  runCatching(() => services.files.clearTemporaryFiles());
+}
 
 /** Opens the store and finishes the cleanup that the previous process left undone. */
 export function openServices(device: Device): Services {
@@ -15,7 +30,7 @@ export function openServices(device: Device): Services {
 
   // The app must open on a full disk too, so a step that fails is left for the next start.
   if (store.getManifest().isSweepPending) runCatching(() => sweepGenerations(services));
-  discardUnreferencedImages(services);
+  sweepImages(services);
   runCatching(() => deleteExpiredExports(device.files, Date.now()));
   runCatching(() => storeInitialCurrency(store, device.readSystemSettings()));
   return services;

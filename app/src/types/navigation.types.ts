@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { RecordDraft } from '@/schemas/draft.schema';
-import type { CoffeeRecord, DrinkValues, StickerPlacement } from '@/schemas/record.schema';
+import type { CoffeeRecord, DrinkValues, RecordPhoto } from '@/schemas/record.schema';
 
 import type { LocalDate } from './time.types';
 
@@ -22,8 +22,9 @@ export type RecordFormSource =
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Day: { date: LocalDate };
-  Record: RecordFormSource;
-  Decorator: { photoUri: string; stickerPlacements: StickerPlacement[] };
+  /** The decorator returns its result by setting `decoratorResult` on the route with `formRouteKey`. */
+  Record: RecordFormSource & { decoratorResult?: RecordPhoto };
+  Decorator: RecordPhoto & { photoUri: string; formRouteKey: string };
   ShareCard: { record: CoffeeRecord };
   Caffeine: undefined;
   History: undefined;

@@ -8,20 +8,26 @@ import { MainLayout } from '@/layouts/Main.layout';
 import type { StackScreenProps } from '@/types/navigation.types';
 
 import { CaffeineImpact } from './components/CaffeineImpact';
+import { PhotoField } from './components/PhotoField';
 import { PresetChips } from './components/PresetChips';
 import { StoredRecordActions } from './components/StoredRecordActions';
 import { TimeField } from './components/TimeField';
 import { useRecordForm } from './hooks/useRecordForm';
+import { useRecordPhoto } from './hooks/useRecordPhoto';
 
 export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
   const { t } = useTranslation();
   const { draft, issues, scrollViewRef, ...form } = useRecordForm(route.params);
+  const photoEditor = useRecordPhoto(draft, form.editDraft);
+  const isPickingPhoto = photoEditor.picker.activeSource !== null;
 
   return (
     <MainLayout
       kind="editor"
       title={draft.storedRecord ? t('record.editTitle') : t('common.addRecord')}
-      headerAction={<HeaderButton label={t('common.save')} onPress={form.saveDraft} />}
+      headerAction={
+        <HeaderButton label={t('common.save')} isDisabled={isPickingPhoto} onPress={form.saveDraft} />
+      }
       scrollViewRef={scrollViewRef}
     >
       <PresetChips selectedPresetId={draft.presetId} onSelect={form.applyPreset} />
@@ -43,6 +49,7 @@ export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
         issue={issues.notes}
         onChangeText={(notes) => form.editDraft({ notes })}
       />
+      <PhotoField photo={draft} editor={photoEditor} onExpand={() => scrollViewRef.current?.scrollToEnd()} />
       {draft.storedRecord && (
         <StoredRecordActions
           storedRecord={draft.storedRecord}

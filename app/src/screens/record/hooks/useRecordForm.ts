@@ -11,8 +11,8 @@ import { editDraftAmounts, parseRecordDraft, type RecordIssues, toDrinkDraft } f
 import type { AmountsDraft, RecordDraft } from '@/schemas/draft.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
+import { saveDraftRecord } from '@/services/draft.service';
 import { readPresetDrink } from '@/services/presetDrink.service';
-import { saveRecord } from '@/services/record.service';
 import type { RecordFormSource } from '@/types/navigation.types';
 
 import { useInitialDraft } from './useInitialDraft';
@@ -32,7 +32,7 @@ interface RecordForm {
 }
 
 export function useRecordForm(source: RecordFormSource): RecordForm {
-  const { store } = useServices();
+  const services = useServices();
   const { inputFormat } = useLocale();
   const nowMs = useNowMs();
   const getPresetName = usePresetName();
@@ -54,7 +54,7 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
   }
 
   function applyPreset(preset: Preset): void {
-    const drink = readPresetDrink(store, preset, getPresetName(preset), draft.currency);
+    const drink = readPresetDrink(services.store, preset, getPresetName(preset), draft.currency);
     editDraft(toDrinkDraft(drink, preset, inputFormat));
   }
 
@@ -72,7 +72,7 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
     if (record === null) return;
     // An unchanged record keeps its `updatedAt`, so it cannot win a merge against a real edit.
     const isUnchanged = draft.storedRecord !== null && !isDirty;
-    if (isUnchanged || tryWrite(() => saveRecord(store, record, draft.storedRecord?.localDate))) closeForm();
+    if (isUnchanged || tryWrite(() => saveDraftRecord(services, record, draft.storedRecord))) closeForm();
   }
 
   const validation = shouldShowIssues ? parseRecordDraft(draft, inputFormat, nowMs) : null;

@@ -1,0 +1,15 @@
+import { useEffect, useRef } from 'react';
+
+/** Returns a function that tells an asynchronous task whether its component is still mounted. */
+export function useIsMounted(): () => boolean {
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return () => isMountedRef.current;
+}
