@@ -1,0 +1,110 @@
+import type { Preset } from '@/schemas/preset.schema';
+import type { CoffeeRecord, DrinkValues } from '@/schemas/record.schema';
+
+import { scaleAmount } from './scaling';
+import { normalizeSearchText } from './searchText';
+
+const USUAL_COUNT = 3;
+
+export interface NamedPreset extends Preset {
+  /** The name in the user's language. */
+  displayName: string;
+}
+
+/** Oldest first. */
+type RecordGroup = [CoffeeRecord, ...CoffeeRecord[]];
+
+export type UsualCandidate =
+  | { key: string; preset: NamedPreset | undefined; records: RecordGroup }
+  | { key: string; preset: NamedPreset; records: null };
+
+/** Groups time-sorted `records`, largest group first. Of equal groups, the one logged last comes first. */
+function groupByFrequency(
+  records: readonly CoffeeRecord[],
+  getKey: (record: CoffeeRecord) => string | number,
+): RecordGroup[] {
+  const groups = new Map<string | number, RecordGroup>();
+  for (const record of [...records].reverse()) {
+    const key = getKey(record);
+    groups.set(key, [record, ...(groups.get(key) ?? [])]);
+  }
+  return [...groups.values()].sort((first, second) => second.length - first.length);
+}
+
+/** Lists the drinks of `records`, most logged first, and then the visible presets that are not among them. */
+export function rankUsualCandidates(
+  records: readonly CoffeeRecord[],
+  presets: readonly NamedPreset[],
+): UsualCandidate[] {
+  // The name identifies a drink: "Oat latte" is not "Latte", although both may come from one preset.
+  const presetsByName = new Map<string, NamedPreset>();
+  for (const preset of presets) {
+    presetsByName.set(normalizeSearchText(preset.name), preset);
+    presetsByName.set(normalizeSearchText(preset.displayName), preset);
+  }
+
+  function identifyDrink(record: CoffeeRecord): { key: string; preset: NamedPreset | undefined } {
+    const name = normalizeSearchText(record.drinkName);
+    const preset = presetsByName.get(name);
+    return { key: preset === undefined ? `name:${name}` : preset.id, preset };
+  }
+
+  const loggedDrinks = groupByFrequency(records, (record) => identifyDrink(record).key).map((group) => ({
+    ...identifyDrink(group[0]),
+    records: group,
+  }));
+  const otherPresets = presets
+    .filter((preset) => !preset.isHidden && !loggedDrinks.some(({ key }) => key === preset.id))
+    .map((preset) => ({ key: preset.id, preset, records: null }));
+  return [...loggedDrinks, ...otherPresets];
+}
+
+/** Keeps each of `pinnedKeys` at its index while it is a candidate. The best of the others fill the rest. */
+export function selectUsuals(
+  candidates: readonly UsualCandidate[],
+  pinnedKeys: readonly string[],
+): UsualCandidate[] {
+  const unpinnedCandidates = candidates.filter(({ key }) => !pinnedKeys.includes(key));
+  return Array.from(
+    { length: USUAL_COUNT },
+    (_, index) => candidates.find(({ key }) => key === pinnedKeys[index]) ?? unpinnedCandidates.shift(),
+  ).filter((candidate) => candidate !== undefined);
+}
+
+/** An edit of the preset overrides the amounts that were logged before it. */
+function getUsualAmounts(
+  records: RecordGroup,
+  preset: Preset | undefined,
+): Pick<DrinkValues, 'caffeineMg' | 'sugarG'> {
+  const editedAtMs = preset === undefined ? -Infinity : Date.parse(preset.updatedAt);
+  const [amountRecords] = groupByFrequency(
+    records.filter(({ updatedAt }) => Date.parse(updatedAt) >= editedAtMs),
+    ({ caffeineMg, sugarG }) => `${caffeineMg} ${sugarG}`,
+  );
+  const [{ cupSizeMl, caffeineMg, sugarG }] = amountRecords ?? records;
+  if (amountRecords !== undefined || preset === undefined) return { caffeineMg, sugarG };
+  return {
+    caffeineMg: scaleAmount(preset.caffeineMg, preset.defaultSizeMl, cupSizeMl),
+    sugarG: scaleAmount(preset.sugarG, preset.defaultSizeMl, cupSizeMl),
+  };
+}
+
+/** Returns the drink at its most logged size, with the price most often logged for that size in `currency`. */
+export function getUsualDrink(
+  records: RecordGroup,
+  preset: NamedPreset | undefined,
+  currency: string,
+): DrinkValues {
+  const currencyRecords = records.filter((record) => record.currency === currency);
+  const sampleRecords = currencyRecords.length > 0 ? currencyRecords : records;
+  const [sizeRecords = records] = groupByFrequency(sampleRecords, ({ cupSizeMl }) => cupSizeMl);
+  const [[record] = sizeRecords] = groupByFrequency(sizeRecords, ({ priceMinor }) => priceMinor);
+  return {
+    drinkName: preset?.displayName ?? record.drinkName,
+    cupSizeMl: record.cupSizeMl,
+    ...getUsualAmounts(sizeRecords, preset),
+    priceMinor: record.currency === currency ? record.priceMinor : 0,
+    currency,
+    presetId: record.presetId ?? preset?.id ?? null,
+  };
+}
