@@ -9,5 +9,7 @@ export const shareCardOptionsSchema = z.object({
 });
 
 export type ShareCardOptions = z.infer<typeof shareCardOptionsSchema>;
+export type ShareCardTheme = ShareCardOptions['theme'];
+export type ShareCardField = ShareCardOptions['hiddenFields'][number];
 
 export const DEFAULT_SHARE_CARD_OPTIONS: ShareCardOptions = { theme: 'cream', hiddenFields: [] };
