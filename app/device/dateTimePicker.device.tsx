@@ -1,5 +1,5 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
 import { toInstantMs, toLocalDateTime } from '@/lib/timeZone';

@@ -1,4 +1,4 @@
-import { File, FileMode, type Directory } from 'expo-file-system';
+import { type Directory, File, FileMode } from 'expo-file-system';
 
 import type { FileDirectory, FileWriter } from '@/types/storage.types';
 

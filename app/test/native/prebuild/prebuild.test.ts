@@ -1,9 +1,10 @@
-import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../..');
 const NODE_MODULES_DIRECTORY = path.resolve(APP_DIRECTORY, '../node_modules');
