@@ -1,4 +1,5 @@
 @import '../app/global.css';
+@import './mixedColors.css';
 
 @source './panel';
 @source './standIns';

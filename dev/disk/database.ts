@@ -22,8 +22,9 @@ const TABLE_NAMES: TableName[] = ['values', 'documents', 'exports'];
 /** Synchronous in-memory tables whose writes reach IndexedDB in their original order. */
 export class Database {
   isFull = false;
-  private pendingWrites: PendingWrite[] = [];
-  private lastCommit: Promise<unknown> = Promise.resolve();
+  private readonly nextBatch: PendingWrite[] = [];
+  private readonly uncommittedWrites = new Set<PendingWrite>();
+  private lastCommit = Promise.resolve();
 
   constructor(
     private readonly connection: IDBPDatabase,
@@ -36,6 +37,10 @@ export class Database {
 
   listKeys(tableName: TableName): string[] {
     return [...this.tables[tableName].keys()];
+  }
+
+  listUncommittedKeys(tableName: TableName): string[] {
+    return [...this.uncommittedWrites].filter((write) => write.tableName === tableName).map(({ key }) => key);
   }
 
   set<Name extends TableName>(tableName: Name, key: string, value: TableValues[Name]): void {
@@ -65,21 +70,23 @@ export class Database {
 
   /** The writes of one synchronous run share a transaction. */
   private enqueueWrite(write: PendingWrite): void {
-    if (this.pendingWrites.length === 0) this.lastCommit = Promise.resolve().then(() => this.commitWrites());
-    this.pendingWrites.push(write);
+    if (this.nextBatch.length === 0) this.lastCommit = Promise.resolve().then(() => this.commitWrites());
+    this.nextBatch.push(write);
+    this.uncommittedWrites.add(write);
   }
 
-  private commitWrites(): Promise<unknown> {
+  private async commitWrites(): Promise<void> {
+    const writes = this.nextBatch.splice(0);
     // IndexedDB orders only transactions whose scopes overlap, so each one spans all tables.
     const transaction = this.connection.transaction(TABLE_NAMES, 'readwrite');
-    const requests = this.pendingWrites.map(({ tableName, key, value }) => {
+    const requests = writes.map(({ tableName, key, value }) => {
       const objectStore = transaction.objectStore(tableName);
       return value === null ? objectStore.delete(key) : objectStore.put(value, key);
     });
-    this.pendingWrites = [];
     // An automatic commit waits for this page to handle the results, which a reload would prevent.
     transaction.commit();
-    return Promise.all([...requests, transaction.done]);
+    await Promise.all([...requests, transaction.done]);
+    writes.forEach((write) => this.uncommittedWrites.delete(write));
   }
 }
 

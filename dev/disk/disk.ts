@@ -2,6 +2,7 @@ import type { FileSystem, KeyValueStorage } from '@/types/storage.types';
 
 import { type Database, openDatabase } from './database';
 import { createFileSystem } from './fileSystem';
+import { saveUnloadLog, takeUnloadLog } from './unloadLog';
 
 /** The simulated phone's persistent state. */
 export interface Disk {
@@ -28,5 +29,15 @@ function createKeyValueStorage(database: Database): KeyValueStorage {
 
 export async function openDisk(): Promise<Disk> {
   const database = await openDatabase();
-  return { database, storage: createKeyValueStorage(database), files: createFileSystem(database) };
+  const storage = createKeyValueStorage(database);
+
+  for (const [key, text] of takeUnloadLog()) {
+    if (text === null) storage.remove(key);
+    else storage.set(key, text);
+  }
+  // Replaces the handler of a disk that this page opened earlier, so that its tables can be collected.
+  window.onpagehide = () => {
+    saveUnloadLog(database.listUncommittedKeys('values').map((key) => [key, storage.getString(key) ?? null]));
+  };
+  return { database, storage, files: createFileSystem(database) };
 }

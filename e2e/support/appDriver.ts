@@ -35,8 +35,6 @@ export class AppDriver {
   static async attach(page: Page): Promise<AppDriver> {
     const driver = new AppDriver(page, await page.context().newCDPSession(page));
     await page.exposeFunction('takePreviewSeed', () => driver.takeSeed());
-    // Leaves Metro's sockets unconnected, so that a saved source file does not reload a running test.
-    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
     return driver;
   }
 

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { getChromePath } from 'chrome-launcher';
 
@@ -8,9 +10,14 @@ export const PHONE_CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 } satisfies BrowserContextOptions;
 
+/** On macOS, chrome-launcher finds only Google Chrome. */
+const MACOS_CHROMIUM_PATH = '/Applications/Chromium.app/Contents/MacOS/Chromium';
+
 function findChromium(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  if (existsSync(MACOS_CHROMIUM_PATH)) return MACOS_CHROMIUM_PATH;
   try {
-    return process.env.CHROMIUM_PATH || getChromePath();
+    return getChromePath();
   } catch (cause) {
     throw new Error(
       'Chromium was not found. Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.',

@@ -8,6 +8,8 @@ export const test = base.extend<{ app: AppDriver }>({
   page: async ({ page }, runTest) => {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    // Leaves Metro's sockets unconnected, so that a saved source file does not reload a running test.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
     await runTest(page);
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },
