@@ -38,22 +38,22 @@ export function ImageSourceTiles({ picker, onPick }: ImageSourceTilesProps): Rea
     <View className="gap-2">
       <View className={isSingleColumn ? 'gap-2' : 'flex-row gap-2'}>
         {IMAGE_SOURCES.map((source) => (
-          <View key={source} className={isSingleColumn ? 'flex-row' : 'flex-1 flex-row'}>
-            <ActionTile
-              aria-busy={source === activeSource}
-              disabled={activeSource !== null || deniedSources.includes(source)}
-              onPress={() => onPick(source)}
-            >
-              {source === activeSource ? (
-                <ActivityIndicator aria-hidden color={accentColor} className="size-9" />
-              ) : (
-                <IconDisc icon={SOURCE_ICONS[source]} />
-              )}
-              <Text variant="label" className="text-center">
-                {t(`photo.${source}`)}
-              </Text>
-            </ActionTile>
-          </View>
+          <ActionTile
+            key={source}
+            className={isSingleColumn ? 'flex-none' : undefined}
+            aria-busy={source === activeSource}
+            disabled={activeSource !== null || deniedSources.includes(source)}
+            onPress={() => onPick(source)}
+          >
+            {source === activeSource ? (
+              <ActivityIndicator aria-hidden color={accentColor} className="size-9" />
+            ) : (
+              <IconDisc icon={SOURCE_ICONS[source]} />
+            )}
+            <Text variant="label" className="text-center">
+              {t(`photo.${source}`)}
+            </Text>
+          </ActionTile>
         ))}
       </View>
       {deniedKey !== undefined && (

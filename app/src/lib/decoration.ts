@@ -30,13 +30,20 @@ export function toPlacement({ stickerId, x, y, scale, rotation }: PlacedSticker)
   return { stickerId, x, y, scale, rotation };
 }
 
+function isSameSticker(first: PlacedSticker, second: PlacedSticker | undefined): boolean {
+  return (['key', 'x', 'y', 'scale', 'rotation'] as const).every((field) => first[field] === second?.[field]);
+}
+
 /** Adds an undo step unless `stickers` equals the current list. */
 function replaceStickers(
   decoration: Decoration,
   stickers: readonly PlacedSticker[],
   selectedKey: number | null,
 ): Decoration {
-  if (JSON.stringify(stickers) === JSON.stringify(decoration.stickers)) return { ...decoration, selectedKey };
+  const isUnchanged =
+    stickers.length === decoration.stickers.length &&
+    stickers.every((sticker, index) => isSameSticker(sticker, decoration.stickers[index]));
+  if (isUnchanged) return { ...decoration, selectedKey };
   return { ...decoration, stickers, selectedKey, undoStack: [...decoration.undoStack, decoration.stickers] };
 }
 

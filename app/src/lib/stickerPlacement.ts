@@ -9,8 +9,8 @@ export interface PlacementChange {
   deltaRotation?: number;
 }
 
-export const MIN_STICKER_SCALE = 0.1;
-export const MAX_STICKER_SCALE = 2;
+const MIN_STICKER_SCALE = 0.1;
+const MAX_STICKER_SCALE = 2;
 
 /** A new sticker's square as a fraction of the photo's area, so that it is not tiny on a panorama. */
 const INITIAL_AREA_FRACTION = 0.1;

@@ -13,13 +13,22 @@ import { useUniwind } from 'uniwind';
 
 import { useServices } from '@/contexts/useServices';
 import { discardStoredDraft, readRestorableDraft } from '@/services/draft.service';
+import { readPendingUpload } from '@/services/pendingUpload.service';
 import type { Store } from '@/services/store/store';
 import type { RecordFormSource } from '@/types/navigation.types';
 
 import { RootStack } from './RootStack';
 
-/** Reopens the record form that was open when the system killed the app. */
+/** Reopens the editor that was open when the system killed the app. */
 function createInitialState(store: Store): InitialState | undefined {
+  const pendingUpload = readPendingUpload(store);
+  if (pendingUpload !== null) {
+    const { presetId } = pendingUpload;
+    return {
+      routes: [{ name: 'Tabs' }, { name: 'Presets' }, { name: 'PresetEditor', params: { presetId } }],
+    };
+  }
+
   const draft = readRestorableDraft(store);
   if (draft === null) return undefined;
   const params: RecordFormSource = { mode: 'restore', draft };

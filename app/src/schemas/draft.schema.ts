@@ -4,7 +4,7 @@ import { currencySchema } from './currency.schema';
 import { recordSchema } from './record.schema';
 
 /** The number fields that the record form and the preset editor share, as typed. */
-const amountsDraftSchema = z.object({
+export const amountsDraftSchema = z.object({
   sizeText: z.string(),
   /** The size that `sizeText` was written from, until it is edited. Fluid ounces would round it. */
   exactSizeMl: z.nullable(z.number()),

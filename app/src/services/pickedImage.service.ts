@@ -1,3 +1,4 @@
+import { runCatching } from '@/lib/result';
 import type { ImageEncodeOptions } from '@/types/media.types';
 import type { Result } from '@/types/result.types';
 

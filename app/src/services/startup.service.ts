@@ -6,6 +6,7 @@ import { discardStoredDraft, readRestorableDraft } from './draft.service';
 import { deleteExpiredExports } from './exportFile.service';
 import { sweepGenerations } from './generation.service';
 import { discardUnreferencedImages } from './image.service';
+import { readPendingUpload } from './pendingUpload.service';
 import type { Services } from './services.types';
 import { storeInitialCurrency } from './settings.service';
 import { Store } from './store/store';
@@ -13,14 +14,12 @@ import { Store } from './store/store';
 /** Deletes the images that neither an owner nor a restorable draft needs, and the pickers' leftovers. */
 function sweepImages(services: Services): void {
   const draft = readRestorableDraft(services.store);
-  if (draft !== null) {
-    // A pending photo may be among the temporary files, so `storePendingImage` clears those.
-    discardUnreferencedImages(services, listRecordImages(draft));
-    return;
-  }
-  discardStoredDraft(services);
-  discardUnreferencedImages(services);
-  runCatching(() => services.files.clearTemporaryFiles());
+  if (draft === null) discardStoredDraft(services);
+  discardUnreferencedImages(services, draft === null ? [] : listRecordImages(draft));
+
+  // A pending image is a temporary file too. `storePendingImage` clears them once it has collected it.
+  const mayHavePendingImage = draft !== null || readPendingUpload(services.store) !== null;
+  if (!mayHavePendingImage) runCatching(() => services.files.clearTemporaryFiles());
 }
 
 /** Opens the store and finishes the cleanup that the previous process left undone. */

@@ -54,6 +54,7 @@ export function DecoratorScreen({ route }: StackScreenProps<'Decorator'>): React
           </View>
         )}
         <View
+          testID="sticker-canvas"
           className="flex-1 overflow-hidden"
           onLayout={({ nativeEvent }) => setCanvasSize(nativeEvent.layout)}
         >

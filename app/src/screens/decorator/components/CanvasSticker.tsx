@@ -1,6 +1,6 @@
 import type { Dispatch, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AccessibilityActionEvent } from 'react-native';
+import { type AccessibilityActionEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { LocalImage } from '@/components/LocalImage';
@@ -80,7 +80,7 @@ export function CanvasSticker({
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
       accessibilityActions={[
-        { name: 'activate' },
+        { name: 'activate', label: t('decorator.selectSticker') },
         ...ADJUSTMENTS.map((adjustment) => ({
           name: adjustment.name,
           label: t(`decorator.adjustments.${adjustment.name}`),
@@ -90,7 +90,9 @@ export function CanvasSticker({
       onAccessibilityAction={handleAccessibilityAction}
       style={[LAYOUT_STYLE, { zIndex }, transformStyle]}
     >
-      <LocalImage source={source} contentFit="contain" style={{ flex: 1, pointerEvents: 'none' }} />
+      <View className="pointer-events-none flex-1">
+        <LocalImage source={source} contentFit="contain" style={{ flex: 1 }} />
+      </View>
     </Animated.View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
-import { type ImageStyle, PixelRatio, View } from 'react-native';
+import { type ImageStyle, useWindowDimensions, View } from 'react-native';
 
+import { CaptureFrame } from '@/components/CaptureFrame';
 import { LocalImage } from '@/components/LocalImage';
 import { useServices } from '@/contexts/useServices';
 import { useIsMounted } from '@/hooks/useIsMounted';
@@ -24,21 +25,22 @@ interface PhotoFlattenerProps {
   onFinish: (result: FlattenResult) => void;
 }
 
-function getStickerStyle(placement: StickerPlacement, viewSize: Size): ImageStyle {
-  const { center, edge } = getStickerSquare(placement, { x: 0, y: 0, ...viewSize });
+/** Lays the sticker out at its final size, because expo-image decodes an image at the size of its view. */
+function getStickerStyle(placement: StickerPlacement, { width, height }: Size): ImageStyle {
+  const { center, edge } = getStickerSquare(placement, { x: 0, y: 0, width, height });
   return {
     position: 'absolute',
-    left: center.x - edge / 2,
-    top: center.y - edge / 2,
-    width: edge,
-    height: edge,
+    left: `${(100 * (center.x - edge / 2)) / width}%`,
+    top: `${(100 * (center.y - edge / 2)) / height}%`,
+    width: `${(100 * edge) / width}%`,
+    height: `${(100 * edge) / height}%`,
     transform: [{ rotate: `${placement.rotation}rad` }],
   };
 }
 
 /**
- * Draws the decorated photo with one screen pixel per photo pixel, and captures it once every image is
- * displayed. A capture of the smaller on-screen canvas would be scaled up and blurred. The parent covers it.
+ * Draws the decorated photo at the photo's own pixel size, without selection controls, and captures it once
+ * every image is displayed. The parent covers it with the editor.
  */
 export function PhotoFlattener({
   photoUri,
@@ -49,15 +51,15 @@ export function PhotoFlattener({
 }: PhotoFlattenerProps): ReactNode {
   const services = useServices();
   const isMounted = useIsMounted();
+  const { width: windowWidth } = useWindowDimensions();
   const viewRef = useRef<View>(null);
   const displayedIndexesRef = useRef(new Set<number>());
 
-  const viewSize = { width: photoSize.width / PixelRatio.get(), height: photoSize.height / PixelRatio.get() };
   const layers = [
-    { source: photoUri, style: viewSize },
+    { source: photoUri, style: { flex: 1 } },
     ...placements.flatMap((placement) => {
       const sticker = catalog.findSticker(placement.stickerId);
-      return sticker ? [{ source: sticker.source, style: getStickerStyle(placement, viewSize) }] : [];
+      return sticker ? [{ source: sticker.source, style: getStickerStyle(placement, photoSize) }] : [];
     }),
   ];
 
@@ -82,7 +84,12 @@ export function PhotoFlattener({
 
   return (
     <View aria-hidden className="absolute inset-0 overflow-hidden">
-      <View ref={viewRef} collapsable={false} className="absolute overflow-hidden" style={viewSize}>
+      <CaptureFrame
+        ref={viewRef}
+        widthPx={photoSize.width}
+        heightPx={photoSize.height}
+        displayWidth={windowWidth}
+      >
         {layers.map(({ source, style }, layerIndex) => (
           <LocalImage
             key={layerIndex}
@@ -94,7 +101,7 @@ export function PhotoFlattener({
             onError={() => onFinish({ ok: false, error: 'imageFailed' })}
           />
         ))}
-      </View>
+      </CaptureFrame>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { type CanvasLayout, getSelectionLayout, TOUCH_RADIUS } from '@/lib/stick
 
 import type { LiveSticker } from '../hooks/useStickerGestures';
 
+const OUTLINE_STYLE = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' } as const;
 const CONTROL_STYLE = { position: 'absolute', left: -TOUCH_RADIUS, top: -TOUCH_RADIUS } as const;
 
 interface SelectionFrameProps {
@@ -51,7 +52,7 @@ export function SelectionFrame({ sticker, liveSticker, canvas, onRemove }: Selec
 
   return (
     <>
-      <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, outlineStyle]}>
+      <Animated.View style={[OUTLINE_STYLE, outlineStyle]}>
         <View className="flex-1 rounded-xl border border-black/40">
           <View className="flex-1 rounded-[11px] border-2 border-white" />
         </View>

@@ -32,9 +32,8 @@ export function StickerCanvas({ photoUri, canvas, catalog, decorator }: StickerC
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1">
           <View className="absolute overflow-hidden rounded-2xl" style={{ left: x, top: y, width, height }}>
-            <View accessible role="img" aria-label={t('photo.preview')} className="flex-1">
-              <LocalImage source={photoUri} style={{ flex: 1, pointerEvents: 'none' }} />
-            </View>
+            <LocalImage source={photoUri} style={{ flex: 1 }} />
+            <View accessible role="img" aria-label={t('photo.preview')} className="absolute inset-0" />
             {stickersByAge.map((sticker) => {
               const catalogSticker = catalog.findSticker(sticker.stickerId);
               const isSelected = sticker === selectedSticker;

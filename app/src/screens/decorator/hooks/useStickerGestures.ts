@@ -21,7 +21,7 @@ export type LiveSticker = DerivedValue<PlacedSticker | null>;
 
 /** Lasts from the first finger down to the last finger up. */
 interface Interaction {
-  /** What the first finger touched. */
+  /** What a drag moves: the part that the first finger touched, or the sticker once it is pinched or rotated. */
   target: 'sticker' | 'handle' | 'background';
   startPoint: Point;
   startSticker: PlacedSticker;
@@ -91,19 +91,31 @@ export function useStickerGestures(
   const pan = Gesture.Pan()
     .minDistance(2)
     .averageTouches(true)
-    .onBegin(({ x, y }) => beginInteraction({ x, y }))
+    .onBegin(({ x, y }) => {
+      'worklet';
+      beginInteraction({ x, y });
+    })
     .onStart(({ x, y, translationX, translationY, numberOfPointers }) => {
+      'worklet';
       // The recognizer omits the distance that activated it, which would leave the sticker behind the finger.
       const start = interaction.get()?.startPoint;
       if (start === undefined || numberOfPointers > 1) return;
       applyDrag({ x, y }, { x: x - start.x - translationX, y: y - start.y - translationY });
     })
-    .onChange(({ x, y, changeX, changeY }) => applyDrag({ x, y }, { x: changeX, y: changeY }))
-    .onFinalize(() => endInteraction());
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => applyChange({ scaleFactor: scaleChange }));
-  const rotation = Gesture.Rotation().onChange(({ rotationChange }) =>
-    applyChange({ deltaRotation: rotationChange }),
-  );
+    .onChange(({ x, y, changeX, changeY }) => {
+      'worklet';
+      applyDrag({ x, y }, { x: changeX, y: changeY });
+    })
+    .onFinalize(endInteraction);
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    'worklet';
+    // `scaleChange` is a ratio of finger distances, which is not finite when the fingers coincide.
+    if (Number.isFinite(scaleChange)) applyChange({ scaleFactor: scaleChange });
+  });
+  const rotation = Gesture.Rotation().onChange(({ rotationChange }) => {
+    'worklet';
+    applyChange({ deltaRotation: rotationChange });
+  });
 
   return { gesture: Gesture.Simultaneous(pan, pinch, rotation), liveSticker };
 }

@@ -38,6 +38,7 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
   const getPresetName = usePresetName();
   const tryWrite = useTryWrite();
   const scrollViewRef = useRef<ScrollView>(null);
+  const isSavedRef = useRef(false);
 
   const initialDraft = useInitialDraft(source);
   const [draft, setDraft] = useState(initialDraft);
@@ -69,10 +70,11 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
 
   function saveDraft(): void {
     const record = validateDraft();
-    if (record === null) return;
+    if (record === null || isSavedRef.current) return;
     // An unchanged record keeps its `updatedAt`, so it cannot win a merge against a real edit.
     const isUnchanged = draft.storedRecord !== null && !isDirty;
-    if (isUnchanged || tryWrite(() => saveDraftRecord(services, record, draft.storedRecord))) closeForm();
+    isSavedRef.current = isUnchanged || tryWrite(() => saveDraftRecord(services, record, draft.storedRecord));
+    if (isSavedRef.current) closeForm();
   }
 
   const validation = shouldShowIssues ? parseRecordDraft(draft, inputFormat, nowMs) : null;

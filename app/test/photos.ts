@@ -1,0 +1,20 @@
+import { toRecordDraft } from '@/lib/recordDraft';
+import { PHOTO_ENCODING, storePickedImage } from '@/services/pickedImage.service';
+
+import { addTemporaryFile } from './fakeDevice';
+
+const INPUT_FORMAT = { decimalSeparator: '.', groupingSeparator: ',', volumeUnit: 'ml' };
+
+/** Resolves to the name of a new unreferenced photo, or to undefined when it could not be stored. */
+export async function pickPhoto(services, disk) {
+  const { value } = await storePickedImage(services, addTemporaryFile(disk, [1, 2, 3]), PHOTO_ENCODING);
+  return value;
+}
+
+export function buildNewDraft(record) {
+  return toRecordDraft(record, undefined, INPUT_FORMAT);
+}
+
+export function buildEditDraft(record) {
+  return { ...buildNewDraft(record), storedRecord: record };
+}
