@@ -41,6 +41,8 @@ export function createFileDirectory(directory: Directory): FileDirectory {
     listFileNames,
     readBytes: async (fileName) => getFile(fileName).bytes(),
     writeBytes: async (fileName, bytes) => prepareFile(fileName).write(bytes),
+    readBase64: async (fileName) => getFile(fileName).base64(),
+    writeBase64: async (fileName, base64) => prepareFile(fileName).write(base64, { encoding: 'base64' }),
     openWriter,
     moveFrom: async (sourceUri, fileName) =>
       new File(sourceUri).move(prepareFile(fileName), { overwrite: true }),

@@ -63,6 +63,8 @@ function createFakeDirectory(disk, directoryName) {
     listFileNames: () => [...files.keys()],
     readBytes: async (fileName) => getExistingFile(files, fileName),
     writeBytes: async (fileName, bytes) => writeFile(fileName, bytes),
+    readBase64: async (fileName) => Buffer.from(getExistingFile(files, fileName)).toString('base64'),
+    writeBase64: async (fileName, base64) => writeFile(fileName, Buffer.from(base64, 'base64')),
     openWriter(fileName) {
       writeFile(fileName, []);
       return {

@@ -10,6 +10,10 @@ export function getFileName(uri: string): string {
   return decodeURIComponent(new URL(uri).hash.slice(1));
 }
 
+function decodeBase64(base64: string): Uint8Array {
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
 export function createDirectory(database: Database, directoryName: DirectoryName): FileDirectory {
   const objectUrls = new Map<string, string>();
 
@@ -58,6 +62,9 @@ export function createDirectory(database: Database, directoryName: DirectoryName
     getSizeBytes: (fileName) => database.get(directoryName, fileName)?.size ?? null,
     listFileNames: () => database.listKeys(directoryName),
     writeBytes: (fileName, bytes) => writeBlob(fileName, createBlob(bytes)),
+    readBase64: async (fileName) =>
+      btoa(Array.from(await readBytes(fileName), (byte) => String.fromCharCode(byte)).join('')),
+    writeBase64: async (fileName, base64) => writeBlob(fileName, createBlob(decodeBase64(base64))),
     moveFrom: async (sourceUri, fileName) => {
       await writeBlob(fileName, await fetchBlob(sourceUri));
       deleteTemporaryFile(sourceUri);

@@ -32,6 +32,9 @@ export interface FileDirectory {
   listFileNames(): string[];
   readBytes(fileName: string): Promise<Uint8Array>;
   writeBytes(fileName: string, bytes: Uint8Array): Promise<void>;
+  /** The platform converts base64 natively, which is far faster than JavaScript without a JIT. */
+  readBase64(fileName: string): Promise<string>;
+  writeBase64(fileName: string, base64: string): Promise<void>;
   openWriter(fileName: string): FileWriter;
   /** Moves the temporary file at `sourceUri` into this directory. */
   moveFrom(sourceUri: string, fileName: string): Promise<void>;
