@@ -1,5 +1,7 @@
 import type { Preset } from '@/schemas/preset.schema';
 
+import { SORT_ORDER_STEP } from './presetOrder';
+
 /** Typical values. docs/caffeine.md gives their sources. */
 const BUILT_IN_DRINKS = {
   espresso: { name: 'Espresso', defaultSizeMl: 30, caffeineMg: 63, sugarG: 0 },
@@ -28,7 +30,7 @@ export const BUILT_IN_PRESETS: readonly Preset[] = Object.entries(BUILT_IN_DRINK
     ...drink,
     builtIn: true,
     priceMinor: null,
-    sortOrder: index,
+    sortOrder: index * SORT_ORDER_STEP,
     stickerState: 'builtin',
     stickerOriginalUri: null,
     stickerExtractedUri: null,

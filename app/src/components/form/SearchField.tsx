@@ -1,7 +1,7 @@
 import { Input } from 'heroui-native/input';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,8 +17,10 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+
   return (
-    <View className={getFieldBoxClasses({ className: 'pl-3' })}>
+    <View className={getFieldBoxClasses({ isFocused, className: 'pl-3' })}>
       <Icon icon={Search} color="muted" />
       <Input
         aria-label={label}
@@ -26,6 +28,8 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         variant="secondary"
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
