@@ -17,7 +17,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <Tabs value={value} onValueChange={(selectedValue) => onChange(selectedValue as Value)}>
       <Tabs.List className="gap-0 self-stretch">
-        <Tabs.Indicator />
+        <Tabs.Indicator className="shadow-none" />
         {options.map((option) => (
           <Tabs.Trigger
             key={option.value}

@@ -14,14 +14,14 @@ export interface StoredBedtimeModel extends BedtimeModel {
 export function useBedtimeModel(instantMs: number, excludedRecordId?: string): StoredBedtimeModel {
   const { bedtime, halfLifeHours } = useSettings();
   const { timeZone } = useSystemSettings();
-  const window = getBedtimeWindow(instantMs, bedtime, timeZone);
-  const records = useDays(getDoseDateRange(window, halfLifeHours))
+  const timeWindow = getBedtimeWindow(instantMs, bedtime, timeZone);
+  const records = useDays(getDoseDateRange(timeWindow, halfLifeHours))
     .flatMap((day) => day.records)
-    .filter(({ id, consumedAt }) => id !== excludedRecordId && Date.parse(consumedAt) < window.endMs);
+    .filter(({ id, consumedAt }) => id !== excludedRecordId && Date.parse(consumedAt) < timeWindow.endMs);
   return {
-    window,
+    timeWindow,
     halfLifeHours,
     doses: records.map(toDose),
-    records: records.filter(({ consumedAt }) => Date.parse(consumedAt) >= window.startMs),
+    records: records.filter(({ consumedAt }) => Date.parse(consumedAt) >= timeWindow.startMs),
   };
 }

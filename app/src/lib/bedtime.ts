@@ -28,8 +28,8 @@ export interface BedtimeWindow {
 
 /** Everything that an estimate for one bedtime depends on. */
 export interface BedtimeModel {
-  window: BedtimeWindow;
-  /** The doses before `window.endMs`, earlier days included. */
+  timeWindow: BedtimeWindow;
+  /** The doses before `timeWindow.endMs`, earlier days included. */
   doses: readonly Dose[];
   halfLifeHours: number;
 }
@@ -37,9 +37,8 @@ export interface BedtimeModel {
 /** Returns the window that contains `instantMs`. */
 export function getBedtimeWindow(instantMs: number, bedtime: LocalTime, timeZone: string): BedtimeWindow {
   const getBedtimeMs = (date: LocalDate): number => toInstantMs(`${date}T${bedtime}`, timeZone);
-  const thresholdMs = instantMs - ROLLOVER_DELAY_MS;
-  const thresholdDate = getDatePart(toLocalDateTime(thresholdMs, timeZone));
-  const bedtimeDate = getBedtimeMs(thresholdDate) > thresholdMs ? thresholdDate : shiftDate(thresholdDate, 1);
+  let bedtimeDate = shiftDate(getDatePart(toLocalDateTime(instantMs, timeZone)), -1);
+  while (getBedtimeMs(bedtimeDate) + ROLLOVER_DELAY_MS <= instantMs) bedtimeDate = shiftDate(bedtimeDate, 1);
   const bedtimeMs = getBedtimeMs(bedtimeDate);
   return {
     bedtimeDate,
@@ -49,7 +48,7 @@ export function getBedtimeWindow(instantMs: number, bedtime: LocalTime, timeZone
   };
 }
 
-/** Returns the dates whose records can affect `window`, with a margin for records dated in another zone. */
+/** Returns the dates whose records can affect `timeWindow`, with a margin for records dated in another zone. */
 export function getDoseDateRange({ bedtimeDate }: BedtimeWindow, halfLifeHours: number): DateRange {
   const lookbackDayCount = Math.ceil((LOOKBACK_HALF_LIFE_COUNT * halfLifeHours) / 24);
   return { startDate: shiftDate(bedtimeDate, -lookbackDayCount - 2), endDate: shiftDate(bedtimeDate, 2) };
@@ -64,8 +63,8 @@ export function addDose(model: BedtimeModel, dose: Dose): BedtimeModel {
 }
 
 /** Returns the highest level from bedtime on, because a cup just before bedtime is not absorbed yet. */
-export function getBedtimeLevelMg({ window, doses, halfLifeHours }: BedtimeModel): number {
-  return findPeak(doses, window.bedtimeMs, halfLifeHours).levelMg;
+export function getBedtimeLevelMg({ timeWindow, doses, halfLifeHours }: BedtimeModel): number {
+  return findPeak(doses, timeWindow.bedtimeMs, halfLifeHours).levelMg;
 }
 
 export function getBedtimeBand(levelMg: number): BedtimeBand {
@@ -82,12 +81,12 @@ export function roundLevelMg(levelMg: number): number {
 }
 
 /**
- * Returns the last minute at which a dose of `caffeineMg` keeps the bedtime level low: `window.bedtimeMs` when
+ * Returns the last minute at which a dose of `caffeineMg` keeps the bedtime level low: `timeWindow.bedtimeMs` when
  * every time up to bedtime does, and null when no time in the window does.
  */
 export function findLatestDoseTimeMs(model: BedtimeModel, caffeineMg: number): number | null {
-  const { window, doses, halfLifeHours } = model;
-  if (caffeineMg === 0) return window.bedtimeMs;
+  const { timeWindow, doses, halfLifeHours } = model;
+  if (caffeineMg === 0) return timeWindow.bedtimeMs;
   const toMinute = (timeMs: number): number => Math.round(timeMs / millisecondsInMinute);
   const isLevelLow = (minute: number): boolean =>
     getBedtimeLevelMg(addDose(model, { timeMs: minute * millisecondsInMinute, caffeineMg })) <
@@ -95,10 +94,10 @@ export function findLatestDoseTimeMs(model: BedtimeModel, caffeineMg: number): n
 
   // The level grows with the dose's time until the dose peaks together with the other doses.
   const worstTimeMs =
-    findPeak(doses, window.bedtimeMs, halfLifeHours).timeMs - getTimeToPeakMs(halfLifeHours);
-  let passingMinute = toMinute(window.startMs);
-  let failingMinute = toMinute(Math.min(worstTimeMs, window.bedtimeMs));
-  if (isLevelLow(failingMinute)) return window.bedtimeMs;
+    findPeak(doses, timeWindow.bedtimeMs, halfLifeHours).timeMs - getTimeToPeakMs(halfLifeHours);
+  let passingMinute = toMinute(timeWindow.startMs);
+  let failingMinute = toMinute(Math.min(worstTimeMs, timeWindow.bedtimeMs));
+  if (isLevelLow(failingMinute)) return timeWindow.bedtimeMs;
   if (!isLevelLow(passingMinute)) return null;
 
   while (failingMinute - passingMinute > 1) {

@@ -32,16 +32,16 @@ export function toWindowTimeMs({ startMs, endMs }: BedtimeWindow, fraction: numb
   return startMs + Math.round((fraction * (endMs - startMs)) / SAMPLE_INTERVAL_MS) * SAMPLE_INTERVAL_MS;
 }
 
-/** Returns the instants inside `window` at which the clock shows one of the ascending `times`. */
+/** Returns the instants inside `timeWindow` at which the clock shows one of the ascending `times`. */
 export function listClockInstants(
-  window: BedtimeWindow,
+  timeWindow: BedtimeWindow,
   times: readonly LocalTime[],
   timeZone: string,
 ): number[] {
   return [-1, 0, 1]
-    .map((dayOffset) => shiftDate(window.bedtimeDate, dayOffset))
+    .map((dayOffset) => shiftDate(timeWindow.bedtimeDate, dayOffset))
     .flatMap((date) => times.map((time) => toInstantMs(`${date}T${time}`, timeZone)))
-    .filter((instantMs) => instantMs >= window.startMs && instantMs < window.endMs);
+    .filter((instantMs) => instantMs >= timeWindow.startMs && instantMs < timeWindow.endMs);
 }
 
 /** Returns the level's direction over the next sample interval, or null while it rounds to zero. */

@@ -18,13 +18,14 @@ export interface RankedDrink {
  * only in case or accents are one drink, which takes the name and preset of its latest record.
  */
 export function rankDrinks(records: readonly CoffeeRecord[], measure: Measure): RankedDrink[] {
-  const groups = groupByKey([...records].reverse(), ({ drinkName }) => normalizeSearchText(drinkName));
-  return [...groups.values()]
-    .map((group) => ({
-      drinkName: group[0].drinkName,
-      presetId: group[0].presetId,
-      value: getMeasureValue(sumRecords(group), measure),
-    }))
+  // Grouping by the exact name first normalizes each name once, instead of once for each record.
+  const spellings = [...groupByKey([...records].reverse(), ({ drinkName }) => drinkName).values()];
+  const drinks = groupByKey(spellings, ([{ drinkName }]) => normalizeSearchText(drinkName));
+  return [...drinks.values()]
+    .map((drinkSpellings) => {
+      const [[{ drinkName, presetId }]] = drinkSpellings;
+      return { drinkName, presetId, value: getMeasureValue(sumRecords(drinkSpellings.flat()), measure) };
+    })
     .filter(({ value }) => value > 0)
     .sort((first, second) => second.value - first.value);
 }

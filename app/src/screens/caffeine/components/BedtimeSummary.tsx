@@ -13,7 +13,7 @@ export function BedtimeSummary({ model }: { model: BedtimeModel }): ReactNode {
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();
   const nowMs = useNowMs();
-  const { bedtimeMs } = model.window;
+  const { bedtimeMs } = model.timeWindow;
   const band = getBedtimeBand(findPeak(model.doses, Math.max(bedtimeMs, nowMs), model.halfLifeHours).levelMg);
   const timingKey = nowMs < bedtimeMs ? 'beforeBedtime' : 'afterBedtime';
   return (

@@ -7,10 +7,17 @@ import { PresetSticker } from '@/components/PresetSticker';
 import { SectionCard } from '@/components/SectionCard';
 import { Text, type Tone } from '@/components/Text';
 import { useNowMs } from '@/contexts/useSystem';
+import { useFormatLevel } from '@/hooks/useFormatLevel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
 import { useUsuals } from '@/hooks/useUsuals';
-import { type BedtimeModel, findLatestDoseTimeMs, LOW_LEVEL_LIMIT_MG } from '@/lib/bedtime';
+import {
+  addDose,
+  type BedtimeModel,
+  findLatestDoseTimeMs,
+  getBedtimeLevelMg,
+  LOW_LEVEL_LIMIT_MG,
+} from '@/lib/bedtime';
 import type { DrinkValues } from '@/schemas/record.schema';
 
 import { useFormatInstant } from '../hooks/useFormatInstant';
@@ -21,7 +28,7 @@ function useLatestTime(model: BedtimeModel, caffeineMg: number): { text: string;
   const nowMs = useNowMs();
   const latestMs = findLatestDoseTimeMs(model, caffeineMg);
   if (latestMs === null) return { text: t('caffeine.latest.none'), tone: 'muted' };
-  if (latestMs === model.window.bedtimeMs) return { text: t('caffeine.latest.anyTime'), tone: 'accent' };
+  if (latestMs === model.timeWindow.bedtimeMs) return { text: t('caffeine.latest.anyTime'), tone: 'accent' };
   const time = formatInstant(latestMs);
   return nowMs < latestMs + millisecondsInMinute
     ? { text: t('caffeine.latest.upcoming', { time }), tone: 'accent' }
@@ -29,28 +36,34 @@ function useLatestTime(model: BedtimeModel, caffeineMg: number): { text: string;
 }
 
 function LatestTimeRow({ model, drink }: { model: BedtimeModel; drink: DrinkValues }): ReactNode {
-  const { formatCaffeine } = useFormatter();
-  const preset = usePreset(drink.presetId);
-  const { text, tone } = useLatestTime(model, drink.caffeineMg);
-  const caffeine = formatCaffeine(drink.caffeineMg);
+  const { t } = useTranslation();
+  const formatLevel = useFormatLevel();
+  const nowMs = useNowMs();
+  const { drinkName, caffeineMg, presetId } = drink;
+  const preset = usePreset(presetId);
+  const { text, tone } = useLatestTime(model, caffeineMg);
+  const levelMg = getBedtimeLevelMg(addDose(model, { timeMs: nowMs, caffeineMg }));
+  const footnote = t('caffeine.latest.ifNow', { amount: formatLevel(levelMg) });
 
   return (
     <View
       accessible
       role="group"
-      aria-label={[drink.drinkName, caffeine, text].join(', ')}
+      aria-label={[drinkName, text, footnote].join(', ')}
       className="flex-row items-center gap-3"
     >
       <PresetSticker preset={preset} size={44} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="max-w-full">
-          <Text variant="label">{drink.drinkName}</Text>
-          <Text variant="footnote" tone="muted">
-            {caffeine}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="strong" className="max-w-full">
+            {drinkName}
+          </Text>
+          <Text variant="label" tone={tone} className="max-w-full">
+            {text}
           </Text>
         </View>
-        <Text variant={tone === 'accent' ? 'strong' : 'detail'} tone={tone} className="max-w-full">
-          {text}
+        <Text variant="footnote" tone="muted">
+          {footnote}
         </Text>
       </View>
     </View>

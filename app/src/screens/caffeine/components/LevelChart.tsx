@@ -29,31 +29,32 @@ export function LevelChart({ model }: { model: StoredBedtimeModel }): ReactNode 
   const { t } = useTranslation();
   const { formatCaffeine } = useFormatter();
   const nowMs = useNowMs();
-  const { pastSamples, futureSamples, axisLabels, accessibleName, describeLevel } = useLevelSeries(model);
+  const { pastSamples, futureSamples, axisLabels, caption, accessibleName, describeLevel } =
+    useLevelSeries(model);
   const [scrubTimeMs, setScrubTimeMs] = useState<number | null>(null);
-  const { window, records } = model;
+  const { timeWindow, records } = model;
   const cursorMs = scrubTimeMs ?? nowMs;
 
   const timeLabels = [
     { text: scrubTimeMs === null ? t('caffeine.now') : describeLevel(scrubTimeMs), timeMs: cursorMs },
-    { text: t('caffeine.bedtime'), timeMs: window.bedtimeMs },
-  ].map(({ text, timeMs }) => ({ text, fraction: toWindowFraction(window, timeMs), isEmphasized: true }));
+    { text: t('caffeine.bedtime'), timeMs: timeWindow.bedtimeMs },
+  ].map(({ text, timeMs }) => ({ text, fraction: toWindowFraction(timeWindow, timeMs), isEmphasized: true }));
   const cupMarkers = records.map(({ consumedAt, presetId }) => ({
-    fraction: toWindowFraction(window, Date.parse(consumedAt)),
+    fraction: toWindowFraction(timeWindow, Date.parse(consumedAt)),
     content: <CupSticker presetId={presetId} />,
   }));
 
   return (
     <View accessible role="img" aria-label={accessibleName} className="gap-3">
       <ChartLegend
-        caption={t('caffeine.chart.title')}
+        caption={caption}
         referenceLabel={t('caffeine.chart.lowLimit', { amount: formatCaffeine(LOW_LEVEL_LIMIT_MG) })}
       />
       <View className="gap-0.5">
         <AxisLabels labels={timeLabels} />
         <ChartCanvas
           height={PLOT_HEIGHT}
-          onScrub={(fraction) => setScrubTimeMs(toWindowTimeMs(window, fraction))}
+          onScrub={(fraction) => setScrubTimeMs(toWindowTimeMs(timeWindow, fraction))}
           onScrubEnd={() => setScrubTimeMs(null)}
           renderPlot={(width) => (
             <LevelPlot

@@ -49,13 +49,13 @@ export function LevelPlot({
   height,
 }: LevelPlotProps): ReactNode {
   const [curveColor, shadeColor] = useThemeColor(['accent', 'surface-secondary']);
-  const { window, doses, halfLifeHours } = model;
+  const { timeWindow, doses, halfLifeHours } = model;
   const samples = [...pastSamples, ...futureSamples];
   const maxLevelMg = Math.max(MIN_SCALE_MG, ...samples.map(({ levelMg }) => levelMg));
   const baselineY = height - VERTICAL_PADDING;
-  const bedtimePeak = findPeak(doses, window.bedtimeMs, halfLifeHours);
+  const bedtimePeak = findPeak(doses, timeWindow.bedtimeMs, halfLifeHours);
 
-  const toX = (timeMs: number): number => toWindowFraction(window, timeMs) * width;
+  const toX = (timeMs: number): number => toWindowFraction(timeWindow, timeMs) * width;
   const toY = (levelMg: number): number =>
     baselineY - (levelMg / maxLevelMg) * (baselineY - VERTICAL_PADDING);
   const getCurvePoint = (timeMs: number): Point => ({
@@ -65,7 +65,7 @@ export function LevelPlot({
   const formatPoints = (points: readonly LevelSample[]): string =>
     points.map(({ timeMs, levelMg }) => `${toX(timeMs).toFixed(1)},${toY(levelMg).toFixed(1)}`).join(' ');
 
-  const bedtimeX = toX(window.bedtimeMs);
+  const bedtimeX = toX(timeWindow.bedtimeMs);
   const curveProps = {
     fill: 'none',
     stroke: curveColor,
@@ -88,7 +88,7 @@ export function LevelPlot({
       <Polyline points={formatPoints(pastSamples)} {...curveProps} />
       <Polyline points={formatPoints(futureSamples)} strokeDasharray="0.5 5" {...curveProps} />
       {doses
-        .filter(({ timeMs }) => timeMs >= window.startMs)
+        .filter(({ timeMs }) => timeMs >= timeWindow.startMs)
         .map(({ timeMs }, index) => (
           <PlotDot key={index} {...getCurvePoint(timeMs)} tone="accent" radius={4.5} />
         ))}

@@ -16,12 +16,12 @@ export function LevelTiles({ model }: { model: BedtimeModel }): ReactNode {
   const formatLevel = useFormatLevel();
   const formatInstant = useFormatInstant();
   const nowMs = useNowMs();
-  const { window, doses, halfLifeHours } = model;
+  const { timeWindow, doses, halfLifeHours } = model;
   const trend = getLevelTrend(model, nowMs);
-  const peak = findPeak(doses, window.bedtimeMs, halfLifeHours);
+  const peak = findPeak(doses, timeWindow.bedtimeMs, halfLifeHours);
   const band = getBedtimeBand(peak.levelMg);
   const peakFootnotes =
-    peak.timeMs > window.bedtimeMs ? [t('caffeine.peakTime', { time: formatInstant(peak.timeMs) })] : [];
+    peak.timeMs > timeWindow.bedtimeMs ? [t('caffeine.peakTime', { time: formatInstant(peak.timeMs) })] : [];
 
   return (
     <StatTileGrid>

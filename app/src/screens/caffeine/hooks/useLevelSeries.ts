@@ -5,7 +5,7 @@ import { useNowMs, useSystemSettings } from '@/contexts/useSystem';
 import type { StoredBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatLevel } from '@/hooks/useFormatLevel';
-import { getLevelMg, type LevelSample } from '@/lib/caffeineModel';
+import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeineModel';
 import { listClockInstants, sampleLevels, toWindowFraction } from '@/lib/levelCurve';
 
 import { useFormatInstant } from './useFormatInstant';
@@ -18,6 +18,8 @@ interface LevelSeries {
   pastSamples: LevelSample[];
   futureSamples: LevelSample[];
   axisLabels: AxisLabel[];
+  /** Gives the plot its scale by naming the peak, when there is one. */
+  caption: string;
   /** The level every three hours, and then each cup with its time. */
   accessibleName: string;
   describeLevel: (timeMs: number) => string;
@@ -30,7 +32,8 @@ export function useLevelSeries(model: StoredBedtimeModel): LevelSeries {
   const { timeZone } = useSystemSettings();
   const nowMs = useNowMs();
   const axisTimes = useIsSingleColumn() ? LARGE_TEXT_AXIS_TIMES : AXIS_TIMES;
-  const { window, doses, halfLifeHours, records } = model;
+  const { timeWindow, doses, halfLifeHours, records } = model;
+  const peakMg = findPeak(doses, timeWindow.startMs, halfLifeHours).levelMg;
 
   function describeReading(value: string, timeMs: number): string {
     return t('caffeine.chart.reading', { value, time: formatInstant(timeMs) });
@@ -41,15 +44,17 @@ export function useLevelSeries(model: StoredBedtimeModel): LevelSeries {
   }
 
   return {
-    pastSamples: sampleLevels(model, window.startMs, nowMs),
-    futureSamples: sampleLevels(model, nowMs, window.endMs),
-    axisLabels: listClockInstants(window, axisTimes, timeZone).map((timeMs) => ({
+    pastSamples: sampleLevels(model, timeWindow.startMs, nowMs),
+    futureSamples: sampleLevels(model, nowMs, timeWindow.endMs),
+    axisLabels: listClockInstants(timeWindow, axisTimes, timeZone).map((timeMs) => ({
       text: formatInstant(timeMs),
-      fraction: toWindowFraction(window, timeMs),
+      fraction: toWindowFraction(timeWindow, timeMs),
     })),
+    caption:
+      peakMg < 1 ? t('caffeine.chart.title') : t('caffeine.chart.peak', { amount: formatLevel(peakMg) }),
     accessibleName: [
       t('caffeine.chart.title'),
-      ...listClockInstants(window, ANNOUNCED_TIMES, timeZone).map(describeLevel),
+      ...listClockInstants(timeWindow, ANNOUNCED_TIMES, timeZone).map(describeLevel),
       ...records.map(({ drinkName, consumedAt }) => describeReading(drinkName, Date.parse(consumedAt))),
     ].join(', '),
     describeLevel,

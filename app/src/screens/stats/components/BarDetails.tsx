@@ -6,24 +6,42 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { Measure } from '@/lib/measures';
 
 import type { PeriodBar } from '../hooks/useChartSeries';
+import { useStatsFormatter } from '../hooks/useStatsFormatter';
+
+interface BarDetailsProps {
+  bar: PeriodBar;
+  measure: Measure;
+  onPress: () => void;
+}
 
 /** The figures of the selected bar, as a button that opens its day or month. */
-export function BarDetails({ bar, onPress }: { bar: PeriodBar; onPress: () => void }): ReactNode {
+export function BarDetails({ bar, measure, onPress }: BarDetailsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCaffeine, formatSpend, formatSugar } = useFormatter();
+  const { formatCaffeine, formatMoney, formatSugar } = useFormatter();
+  const { formatMeasure } = useStatsFormatter();
+  const { range, totals } = bar;
+  const isSingleDay = range.startDate === range.endDate;
+
+  const sugarFigure = t('stats.chart.sugar', { amount: formatSugar(totals.sugarG) });
+  const chartedFigure = measure.kind === 'sugar' ? sugarFigure : formatMeasure(bar.value, measure);
   const figures = [
-    t('common.cupCount', { count: bar.totals.cupCount }),
-    formatCaffeine(bar.totals.caffeineMg),
-    t('stats.chart.sugar', { amount: formatSugar(bar.totals.sugarG) }),
-    ...formatSpend(bar.totals.spend),
+    t('common.cupCount', { count: totals.cupCount }),
+    formatCaffeine(totals.caffeineMg),
+    sugarFigure,
+    ...totals.spend.map(formatMoney),
   ];
+  // A day's bar already shows one of its totals, whereas a month's bar shows an average.
+  const totalsText = isSingleDay
+    ? figures.filter((figure) => figure !== chartedFigure).join(' · ')
+    : t('stats.chart.total', { figures: figures.join(' · ') });
 
   return (
     <Pressable
       role="button"
-      aria-label={[t('stats.chart.open', { period: bar.title }), ...figures].join(', ')}
+      aria-label={[t('stats.chart.open', { period: bar.title }), bar.valueText, totalsText].join(', ')}
       onPress={() => onPress()}
       className="mt-1 flex-row items-center gap-2 rounded-2xl bg-surface-secondary py-2.5 pr-2 pl-3 active:opacity-60"
     >
@@ -37,7 +55,7 @@ export function BarDetails({ bar, onPress }: { bar: PeriodBar; onPress: () => vo
           </Text>
         </View>
         <Text variant="footnote" tone="muted">
-          {figures.join(' · ')}
+          {totalsText}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="muted" size={18} />

@@ -43,7 +43,7 @@ function EmptyPeriod({ anchorDate }: { anchorDate: LocalDate }): ReactNode {
 /** The period's name between its arrows, above the chart or the empty state. */
 export function PeriodCard({ period, data }: { period: StatsPeriod; data: PeriodData }): ReactNode {
   const { t } = useTranslation();
-  const { formatRange } = useStatsFormatter();
+  const { formatPeriod } = useStatsFormatter();
   const chartMeasure = useChartMeasure(data.totals.spend);
 
   return (
@@ -56,7 +56,7 @@ export function PeriodCard({ period, data }: { period: StatsPeriod; data: Period
           onPress={() => period.shiftByPeriods(-1)}
         />
         <DenseText role="heading" aria-level={2} aria-live="polite" className="flex-1 text-center font-bold">
-          {capitalizeFirstLetter(formatRange(period.range))}
+          {capitalizeFirstLetter(formatPeriod(period.range))}
         </DenseText>
         <IconButton
           icon={ChevronRight}

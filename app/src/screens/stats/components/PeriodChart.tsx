@@ -79,7 +79,7 @@ export function PeriodChart({ period, data, measure }: PeriodChartProps): ReactN
         </View>
       </ChartCanvas>
       <AxisLabels labels={axisLabels} />
-      {selectedBar && <BarDetails bar={selectedBar} onPress={() => openBar(selectedBar)} />}
+      {selectedBar && <BarDetails bar={selectedBar} measure={measure} onPress={() => openBar(selectedBar)} />}
     </View>
   );
 }

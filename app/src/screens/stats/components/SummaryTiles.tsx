@@ -20,7 +20,7 @@ export function SummaryTiles({ unit, data }: { unit: PeriodUnit; data: PeriodDat
   const { t } = useTranslation();
   const { formatCaffeine, formatMoney, formatNumber, formatSpend, formatSugar } = useFormatter();
   const { formatMeasure } = useStatsFormatter();
-  const { compareAverage, compareSpend, compareTotal, unavailableMessage } = useComparison(unit, data);
+  const { compareAverage, compareSpend, compareTotal, isComparable, period } = useComparison(unit, data);
   const { totals, elapsedDayCount } = data;
 
   function describeDailyAverage(measure: Measure): string[] {
@@ -38,39 +38,48 @@ export function SummaryTiles({ unit, data }: { unit: PeriodUnit; data: PeriodDat
 
   return (
     <>
+      {isComparable && (
+        <Text variant="footnote" tone="muted" className="-mb-1.5 px-4">
+          {t('stats.comparison.caption', { period })}
+        </Text>
+      )}
       <StatTileGrid>
         <StatTile
           title={t('common.cups')}
           values={[formatNumber(totals.cupCount)]}
-          footnotes={[...describeDailyAverage(CUPS), ...compareTotal(CUPS)]}
+          footnotes={describeDailyAverage(CUPS)}
+          changes={compareTotal(CUPS)}
         />
         <StatTile
           title={t('stats.tiles.totalSpend')}
           values={formatSpend(totals.spend)}
-          footnotes={[...perCupFootnotes, ...compareSpend()]}
+          footnotes={perCupFootnotes}
+          changes={compareSpend()}
         />
         <StatTile
           title={t('stats.tiles.totalCaffeine')}
           values={[formatCaffeine(totals.caffeineMg)]}
           footnotes={[
             t('stats.tiles.perCup', { amount: formatCaffeine(totals.caffeineMg / totals.cupCount) }),
-            ...compareTotal(CAFFEINE),
           ]}
+          changes={compareTotal(CAFFEINE)}
         />
         <StatTile
           title={t('stats.tiles.averageCaffeine')}
           values={[formatMeasure(getDailyAverage(data, CAFFEINE), CAFFEINE)]}
-          footnotes={[divisorFootnote, ...compareAverage(CAFFEINE)]}
+          footnotes={[divisorFootnote]}
+          changes={compareAverage(CAFFEINE)}
         />
         <StatTile
           title={t('stats.tiles.totalSugar')}
           values={[formatSugar(totals.sugarG)]}
-          footnotes={[...describeDailyAverage(SUGAR), ...compareTotal(SUGAR)]}
+          footnotes={describeDailyAverage(SUGAR)}
+          changes={compareTotal(SUGAR)}
         />
       </StatTileGrid>
-      {unavailableMessage !== null && (
+      {!isComparable && elapsedDayCount > 0 && (
         <Text variant="footnote" tone="muted" className="px-4">
-          {unavailableMessage}
+          {t('stats.comparison.unavailable', { period })}
         </Text>
       )}
     </>

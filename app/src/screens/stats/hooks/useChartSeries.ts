@@ -33,7 +33,7 @@ interface ChartSeries {
 export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Measure): ChartSeries {
   const { t } = useTranslation();
   const { formatDate, formatDay, formatNumber } = useFormatter();
-  const { formatMeasure, formatRange } = useStatsFormatter();
+  const { formatMeasure, formatPeriod } = useStatsFormatter();
   const goalMg = useSettings().dailyCaffeineGoalMg;
   const today = useToday();
   const isMonthly = unit === 'year';
@@ -58,7 +58,7 @@ export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Meas
       ...summary,
       value: value ?? 0,
       goalLevel,
-      title: isMonthly ? capitalizeFirstLetter(formatRange(range)) : formatDay(range.startDate, 'medium'),
+      title: isMonthly ? capitalizeFirstLetter(formatPeriod(range)) : formatDay(range.startDate, 'medium'),
       valueText: valueParts.join(', '),
       axisText: getAxisText(range.startDate, index),
       isCurrent: containsDate(range, today),

@@ -9,7 +9,7 @@ interface StatsFormatter {
   /** A null value, the average of a period that has not started, is a dash. */
   formatMeasure(value: number | null, measure: Measure): string;
   /** A whole year or month by its name, any other range by its dates. */
-  formatRange(range: DateRange): string;
+  formatPeriod(range: DateRange): string;
 }
 
 function isSameRange(first: DateRange, second: DateRange): boolean {
@@ -34,7 +34,7 @@ export function useStatsFormatter(): StatsFormatter {
     }
   }
 
-  function formatRange(range: DateRange): string {
+  function formatPeriod(range: DateRange): string {
     const { startDate, endDate } = range;
     if (isSameRange(range, getYearRange(startDate))) return formatDate(startDate, 'year');
     if (isSameRange(range, getMonthRange(startDate))) return formatDate(startDate, 'monthWithYear');
@@ -42,5 +42,5 @@ export function useStatsFormatter(): StatsFormatter {
     return startDate === endDate ? end : t('stats.range', { start: formatDate(startDate, 'short'), end });
   }
 
-  return { formatMeasure, formatRange };
+  return { formatMeasure, formatPeriod };
 }
