@@ -7,31 +7,45 @@ import { discardUnreferencedImages, UNREFERENCED_IMAGES_ENTRY } from './image.se
 import type { Persistence } from './services.types';
 import { createChange, type StoreChange } from './store/entry';
 import { COMPLETION_KEY, getKeyPrefix, parseGeneration } from './store/manifest';
+import type { Store } from './store/store';
+
+/** Staged generations share their keys and file names, so each store has at most one that is open. */
+const openGenerations = new WeakMap<Store, StagedGeneration>();
 
 /** Removes the keys of every generation but the current one, and the images of an uncommitted one. */
-export function sweepGenerations({ store, storage, files }: Persistence): void {
+function removeOtherGenerations({ store, storage, files }: Persistence): void {
   const { generation } = store.getManifest();
+  // The images go first: on a full disk, removing a key needs the space that they free.
+  for (const fileName of files.documents.listFileNames()) {
+    if (fileName.startsWith(getImageNamePrefix(generation + 1))) files.documents.deleteFile(fileName);
+  }
+  storage.remove(getKeyPrefix(generation + 1) + COMPLETION_KEY);
   for (const key of storage.getAllKeys()) {
     const keyGeneration = parseGeneration(key);
     if (keyGeneration !== null && keyGeneration !== generation) storage.remove(key);
   }
-  for (const fileName of files.documents.listFileNames()) {
-    if (fileName.startsWith(getImageNamePrefix(generation + 1))) files.documents.deleteFile(fileName);
-  }
-  storage.compact();
-  store.updateManifest({ isSweepPending: false });
+}
+
+/** Removes what an import or a reset has left behind, whether it finished or was interrupted. */
+export function sweepGenerations(persistence: Persistence): void {
+  removeOtherGenerations(persistence);
+  persistence.storage.compact();
+  persistence.store.updateManifest({ isSweepPending: false });
 }
 
 /**
  * A complete replacement for the store's data, written beside it and invisible until `commit`. The caller
- * calls `abort` when any method throws. After a kill, the next start does the same.
+ * calls `abort` when any method throws. After a kill, the next start does the same. Creating one closes the
+ * previous one.
  */
 export class StagedGeneration {
   private readonly generation: number;
   private readonly stagedKeys: string[] = [];
+  readonly stagedImageNames: string[] = [];
 
   constructor(private readonly persistence: Persistence) {
-    sweepGenerations(persistence);
+    openGenerations.set(persistence.store, this);
+    removeOtherGenerations(persistence);
     persistence.store.updateManifest({ isSweepPending: true });
     this.generation = persistence.store.getManifest().generation + 1;
   }
@@ -47,32 +61,47 @@ export class StagedGeneration {
   }
 
   /** Resolves to the new file's name. */
-  async writeImage(bytes: Uint8Array, format: ImageFormat): Promise<string> {
+  async writeImage(base64: string, format: ImageFormat): Promise<string> {
+    this.assertOpen();
     const fileName = createImageName(this.generation, this.persistence.createId(), format);
-    await this.persistence.files.documents.writeBytes(fileName, bytes);
+    await this.persistence.files.documents.writeBase64(fileName, base64);
+    this.stagedImageNames.push(fileName);
     return fileName;
   }
 
   /** Switches to the staged data with one write, then deletes the old keys and `obsoleteImageNames`. */
   commit(obsoleteImageNames: readonly string[]): void {
+    const { store } = this.persistence;
+    const unreferencedNames = new Set([...store.read(UNREFERENCED_IMAGES_ENTRY), ...obsoleteImageNames]);
     this.write(createChange(YEAR_INDEX_ENTRY, buildYearIndex(this.stagedKeys)));
-    this.write(createChange(UNREFERENCED_IMAGES_ENTRY, obsoleteImageNames));
+    this.write(createChange(UNREFERENCED_IMAGES_ENTRY, [...unreferencedNames]));
     this.writeText(COMPLETION_KEY, 'true');
-    this.persistence.store.updateManifest({ generation: this.generation });
+    store.updateManifest({ generation: this.generation });
     discardUnreferencedImages(this.persistence);
-    this.sweep();
+    this.close();
   }
 
+  /** Does nothing when the generation is already closed, so it is safe in a `finally` after `commit`. */
   abort(): void {
-    this.sweep();
+    if (this.isOpen()) this.close();
   }
 
-  /** A failure leaves `isSweepPending` set, so the next start retries. */
-  private sweep(): void {
+  private isOpen(): boolean {
+    return openGenerations.get(this.persistence.store) === this;
+  }
+
+  private assertOpen(): void {
+    if (!this.isOpen()) throw new Error(`Staged generation ${this.generation} is closed`);
+  }
+
+  /** A failed sweep leaves `isSweepPending` set, so the next start retries. */
+  private close(): void {
+    openGenerations.delete(this.persistence.store);
     runCatching(() => sweepGenerations(this.persistence));
   }
 
   private writeText(key: string, text: string): void {
+    this.assertOpen();
     this.persistence.storage.set(getKeyPrefix(this.generation) + key, text);
     this.stagedKeys.push(key);
   }

@@ -1,0 +1,15 @@
+import type { ImageFormat } from '@/types/media.types';
+
+/** Returns the format whose file signature `base64` starts with, or null for any other data. */
+export function detectImageFormat(base64: string): ImageFormat | null {
+  if (base64.startsWith('/9j/')) return 'jpg';
+  return base64.startsWith('iVBORw0KGg') ? 'png' : null;
+}
+
+/** The platforms' decoders skip invalid characters, which would silently damage an image. */
+export function isValidBase64(text: string): boolean {
+  // A search, because an anchored pattern needs a backtracking stack as long as the text.
+  const paddingIndex = text.search(/[^A-Za-z0-9+/]/);
+  const padding = paddingIndex === -1 ? '' : text.slice(paddingIndex);
+  return text.length % 4 === 0 && ['', '=', '=='].includes(padding);
+}

@@ -1,0 +1,24 @@
+import { runCatching } from '@/lib/result';
+import { IMAGE_FILE_NAME_PATTERN } from '@/schemas/fields.schema';
+
+import { deleteExpiredExports } from '../exportFile.service';
+import { StagedGeneration } from '../generation.service';
+import type { Services } from '../services.types';
+import { storeInitialCurrency } from '../settings.service';
+
+/** Returns the app to a fresh install, but for exports under an hour old. Throws when it deleted no data. */
+export function deleteAllData(services: Services): void {
+  const { store, files } = services;
+  // The caches go first, which also makes room on a full disk for the writes below.
+  files.clearTemporaryFiles();
+  deleteExpiredExports(files, Date.now());
+
+  const generation = new StagedGeneration(services);
+  try {
+    generation.commit(files.documents.listFileNames().filter((name) => IMAGE_FILE_NAME_PATTERN.test(name)));
+  } finally {
+    generation.abort();
+  }
+  // The next start repeats this step when it fails.
+  runCatching(() => storeInitialCurrency(store, services.readSystemSettings()));
+}
