@@ -31,6 +31,22 @@ export interface Formatter {
   formatTime(time: LocalTime): string;
 }
 
+/** With its default matcher, Hermes on Android replaces a tag such as `de-US` with the device's language. */
+const LOCALE_MATCHING = { localeMatcher: 'lookup' } as const;
+
+function createNumberFormat(locale: string, options: Intl.NumberFormatOptions = {}): Intl.NumberFormat {
+  return new Intl.NumberFormat(locale, { ...options, ...LOCALE_MATCHING });
+}
+
+function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(locale, {
+    ...options,
+    ...LOCALE_MATCHING,
+    timeZone: 'UTC',
+    calendar: 'gregory',
+  });
+}
+
 /** Creating an Intl formatter costs far more than using one, above all on Hermes. */
 function cacheByOptions<Options, Format>(
   createFormat: (options: Options) => Format,
@@ -45,12 +61,11 @@ function cacheByOptions<Options, Format>(
 }
 
 export function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
-  const getNumberFormat = cacheByOptions(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  const getNumberFormat = cacheByOptions((options: Intl.NumberFormatOptions) =>
+    createNumberFormat(locale, options),
   );
-  const getDateFormat = cacheByOptions(
-    (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+  const getDateFormat = cacheByOptions((options: Intl.DateTimeFormatOptions) =>
+    createDateFormat(locale, options),
   );
   const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
@@ -79,12 +94,12 @@ export function createFormatter(locale: string, uses24HourClock: boolean): Forma
 }
 
 export function getLocaleSeparators(locale: string): NumberSeparators {
-  const marks = new Intl.NumberFormat(locale).format(12345.6).match(/\D/g) ?? [];
+  const marks = createNumberFormat(locale).format(12345.6).match(/\D/g) ?? [];
   return { groupingSeparator: marks.at(-2) ?? ' ', decimalSeparator: marks.at(-1) ?? '.' };
 }
 
 export function is24HourLocale(locale: string): boolean {
-  const format = new Intl.DateTimeFormat(locale, { hour: 'numeric', timeZone: 'UTC' });
+  const format = createDateFormat(locale, { hour: 'numeric' });
   return format.format(Date.parse('2000-01-01T13:00:00Z')).includes('13');
 }
 
