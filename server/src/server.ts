@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { createServer, type ServerResponse } from 'node:http';
+import { isIPv6, Server as TcpServer, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import type { ServerConfig } from './config/env.config';
@@ -9,7 +9,9 @@ import type { ExtractSubject } from './extraction/types';
 import { createExtractionQueue } from './services/queue.service';
 
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
-const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Exceeds the usual 60 s of load balancers, so that they never reuse a connection as the server closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface HttpServer {
   url: string;
@@ -23,20 +25,37 @@ export async function startHttpServer(
 ): Promise<HttpServer> {
   const app = createApp(config, createExtractionQueue(extractSubject, config.maxQueueLength));
   const server = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
+    {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS,
+    },
     getRequestListener(app.fetch),
   );
-  await once(server.listen(config.port, config.host), 'listening');
+
+  const openResponses = new Set<ServerResponse>();
+  server.on('request', (_request, response) => {
+    openResponses.add(response);
+    response.on('close', () => {
+      openResponses.delete(response);
+      closeConnectionsIfDrained();
+    });
+  });
+
+  function closeConnectionsIfDrained(): void {
+    if (!server.listening && openResponses.size === 0) server.closeAllConnections();
+  }
 
   async function drainRequests(): Promise<void> {
-    // close() ends only the keep-alive connections that are idle at the time of the call.
-    const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const timeout = setTimeout(() => server.closeAllConnections(), REQUEST_TIMEOUT_MS);
-    await once(server.close(), 'close');
-    clearInterval(idleCheck);
+    // The close() of http.Server would also destroy connections whose response is still being flushed.
+    TcpServer.prototype.close.call(server);
+    closeConnectionsIfDrained();
+    await once(server, 'close');
     clearTimeout(timeout);
   }
 
+  await once(server.listen(config.port, config.host), 'listening');
   const { address, port } = server.address() as AddressInfo;
   const hostname = isIPv6(address) ? `[${address}]` : address;
   return { url: `http://${hostname}:${port}`, drainRequests };

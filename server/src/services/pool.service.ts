@@ -22,6 +22,7 @@ export async function startWorkerPool(modelPath: string): Promise<WorkerPool> {
     maxThreads: 1,
     // A worker that blocks in Atomics.wait between tasks never runs the finalizers of its image buffers.
     atomics: 'disabled',
+    // A small young generation is collected often, which frees those buffers sooner.
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
 
