@@ -1,17 +1,12 @@
-import type { AmountsDraft } from '@/schemas/draft.schema';
 import { drinkNameSchema } from '@/schemas/fields.schema';
 import type { Preset } from '@/schemas/preset.schema';
+import type { PresetDraft } from '@/schemas/presetDraft.schema';
 import type { Result } from '@/types/result.types';
 
 import { type InputFormat, toMoneyText } from './amountInput';
 import { type Amounts, parseAmountsDraft, toAmountsDraft } from './amountsDraft';
 import { BUILT_IN_PRESETS } from './builtInPresets';
 import { combineFieldResults, type FieldIssues, validateValue } from './validation';
-
-/** The preset editor's text fields, as typed. */
-export interface PresetDraft extends AmountsDraft {
-  name: string;
-}
 
 type PresetValues = Pick<
   Preset,

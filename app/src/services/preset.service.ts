@@ -18,8 +18,9 @@ export function readPresets(store: Store): Preset[] {
   );
 }
 
+/** An override keeps the index of the preset that it replaces, which breaks ties in `sortOrder`. */
 function overridePresets(presets: readonly Preset[], overrides: readonly Preset[]): Preset[] {
-  return [...presets.filter((preset) => !overrides.some(({ id }) => id === preset.id)), ...overrides];
+  return [...new Map([...presets, ...overrides].map((preset) => [preset.id, preset])).values()];
 }
 
 function createUpsertChange(store: Store, presets: readonly Preset[]): StoreChange {

@@ -1,5 +1,4 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { MainLayout } from '@/layouts/Main.layout';
 import type { StackScreenProps } from '@/types/navigation.types';
 
+import { DeletePresetButton } from './components/DeletePresetButton';
 import { StickerSlot } from './components/StickerSlot';
 import { useIssueScroll } from './hooks/useIssueScroll';
 import { usePresetEditor } from './hooks/usePresetEditor';
@@ -19,14 +19,16 @@ import { usePresetEditor } from './hooks/usePresetEditor';
 export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>): ReactNode {
   const { t } = useTranslation();
   const { scrollViewRef, handleTopSectionLayout, scrollToIssue } = useIssueScroll();
-  const { preset, draft, issues, ...editor } = usePresetEditor(route.params.presetId, scrollToIssue);
+  const { preset, draft, issues, upload, ...editor } = usePresetEditor(route.params.presetId, scrollToIssue);
   const isNew = route.params.presetId === undefined;
 
   return (
     <MainLayout
       kind="editor"
       title={isNew ? t('presets.add') : t('presets.editTitle')}
-      headerAction={<HeaderButton label={t('common.save')} onPress={editor.saveDraft} />}
+      headerAction={
+        <HeaderButton label={t('common.save')} isDisabled={upload.isBusy} onPress={editor.saveDraft} />
+      }
       scrollViewRef={scrollViewRef}
     >
       <View onLayout={handleTopSectionLayout} className="gap-3">
@@ -37,7 +39,7 @@ export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>):
           issue={issues.name}
           onChangeText={(name) => editor.editDraft({ name })}
         />
-        <StickerSlot preset={preset} editor={editor.sticker} />
+        <StickerSlot preset={preset} editor={editor.sticker} upload={upload} />
       </View>
       <AmountFields draft={draft} issues={issues} onEdit={editor.editDraft} />
       <Text variant="detail" tone="muted" className="px-1">
@@ -56,14 +58,7 @@ export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>):
           onPress={editor.resetValues}
         />
       )}
-      {!preset.builtIn && !isNew && (
-        <Button
-          variant="danger-soft"
-          icon={Trash}
-          label={t('common.delete')}
-          onPress={editor.confirmDelete}
-        />
-      )}
+      {!preset.builtIn && !isNew && <DeletePresetButton preset={preset} onDeleted={editor.closeEditor} />}
     </MainLayout>
   );
 }

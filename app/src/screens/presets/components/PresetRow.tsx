@@ -54,7 +54,7 @@ export function PresetRow({ preset, name, children }: PresetRowProps): ReactNode
             {name}
           </Text>
           <Text variant="detail" tone="muted">
-            {details.join(' · ')}
+            {details.join(isSingleColumn ? '\n' : ' · ')}
           </Text>
         </View>
       </Pressable>

@@ -1,7 +1,7 @@
 import ImageUp from 'lucide-react-native/icons/image-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,23 +11,29 @@ import { listPresetImages } from '@/lib/imageNames';
 import type { Preset } from '@/schemas/preset.schema';
 
 import type { StickerEditor } from '../hooks/useStickerEditor';
+import type { StickerUpload } from '../hooks/useStickerUpload';
 import { DefaultStickerCard } from './DefaultStickerCard';
 import { StickerVariants } from './StickerVariants';
 import { UploadPanel } from './UploadPanel';
 
-export function StickerSlot({ preset, editor }: { preset: Preset; editor: StickerEditor }): ReactNode {
+interface StickerSlotProps {
+  preset: Preset;
+  editor: StickerEditor;
+  upload: StickerUpload;
+}
+
+export function StickerSlot({ preset, editor, upload }: StickerSlotProps): ReactNode {
   const { t } = useTranslation();
-  const [isUploadOpen, setIsUploadOpen] = useState(false);
   const editedPreset = { ...preset, ...editor.changes };
   const hasUpload = listPresetImages(editedPreset).length > 0;
 
-  const actions = !isUploadOpen && (
+  const actions = !upload.isPanelOpen && (
     <View className="flex-row flex-wrap gap-2">
       <Button
         variant="tertiary"
         icon={ImageUp}
         label={hasUpload ? t('presets.sticker.replace') : t('presets.sticker.upload')}
-        onPress={() => setIsUploadOpen(true)}
+        onPress={upload.openPanel}
         className="max-w-full grow"
       />
       {hasUpload && (
@@ -53,7 +59,7 @@ export function StickerSlot({ preset, editor }: { preset: Preset; editor: Sticke
         ) : (
           <DefaultStickerCard preset={editedPreset}>{actions}</DefaultStickerCard>
         )}
-        {isUploadOpen && <UploadPanel onUpload={editor.applyUpload} onClose={() => setIsUploadOpen(false)} />}
+        {upload.isPanelOpen && <UploadPanel upload={upload} />}
       </View>
     </FieldFrame>
   );
