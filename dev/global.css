@@ -15,6 +15,7 @@
   --font-sans: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
 }
 
+/* A phone's scroll indicators take no space. */
 * {
   scrollbar-width: none;
 }
@@ -39,4 +40,15 @@
 /* A phone stops scrolling when a drag starts. A browser decides at touch start, from this property. */
 [data-testid='drag-handle'] {
   touch-action: none;
+}
+
+/* HeroUI's toast host uses the native value `box-none`, which CSS lacks. Each toast sets its own value. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+/* A native text input has neither a focus outline nor a resize handle. The field's box shows the focus. */
+.input__input {
+  outline: none;
+  resize: none;
 }

@@ -17,7 +17,9 @@ const hasModel = existsSync(modelPath);
 const commands: ConcurrentlyCommandInput[] = [
   {
     name: 'app',
-    command: `expo start dev --localhost --port ${values.port}`,
+    // Uniwind resolves its CSS entry against the working directory.
+    cwd: 'dev',
+    command: `expo start --localhost --port ${values.port}`,
     env: hasModel ? { EXPO_PUBLIC_EXTRACT_URL: `http://127.0.0.1:${serverPort}` } : {},
   },
 ];
