@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
+
 import type { ServerConfig } from './config/env.config';
 import { handleError, sendRefusal } from './middleware/handleError';
 import { createExtractionRouter } from './routes/extraction.route';

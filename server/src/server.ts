@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import { isIPv6, Server as TcpServer, type AddressInfo } from 'node:net';
+import { type AddressInfo,isIPv6, Server as TcpServer } from 'node:net';
+
 import { getRequestListener } from '@hono/node-server';
+
 import { createApp } from './app';
 import type { ServerConfig } from './config/env.config';
 import { REQUEST_TIMEOUT_MS } from './config/limits.config';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { fillPinholes, findComponents, removeIslands } from '../src/extraction/components';
 import { assertProperty, createRowMask, drawMask, isInSquare } from './support/masks';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { describe, it } from 'node:test';
+
 import { parseConfig } from '../src/config/env.config';
 
 describe('parseConfig', () => {

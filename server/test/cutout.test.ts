@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { applyMatte, findVisibleBox } from '../src/extraction/cutout';
 import { removeFringe } from '../src/extraction/fringe';
 import { createMatte } from '../src/extraction/matte';

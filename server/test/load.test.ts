@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
+
 import { MAX_BODY_BYTES, MAX_BUFFERED_BYTES, REQUEST_TIMEOUT_MS } from '../src/config/limits.config';
 import { assertRefusal, waitUntil } from './support/assertions';
 import { openUpload, postImage } from './support/client';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+
 import { assertBoxNear, assertRefusal } from './support/assertions';
 import { parseSubjectBox, postImage } from './support/client';
 import { DISC_BOX, drawBlank, drawDisc, drawSvg, readPixels } from './support/images';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { extractSubject } from '../src/extraction/pipeline';
 import { discPng, drawBlank, readPixels } from './support/images';
 import { drawMask } from './support/masks';

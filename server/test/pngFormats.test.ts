@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+
 import sharp from 'sharp';
+
 import { assertBoxNear, assertRefusal } from './support/assertions';
 import { parseSubjectBox, postImage } from './support/client';
 import { DISC_BOX, discPng, drawBlank, drawDisc, readPixels } from './support/images';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { describe, it } from 'node:test';
+
 import { waitUntil } from './support/assertions';
 import { openUpload, postImage } from './support/client';
 import { startStubServer } from './support/httpServer';

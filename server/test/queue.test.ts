@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { QUEUE_TIMEOUT_MS } from '../src/config/limits.config';
 import { createExtractionQueue } from '../src/services/queue.service';
 import { createBlockedExtractor, STUB_CUTOUT } from './support/httpServer';

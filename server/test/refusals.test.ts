@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { json } from 'node:stream/consumers';
 import { describe, it } from 'node:test';
+
 import { MAX_BODY_BYTES } from '../src/config/limits.config';
 import { assertRefusal } from './support/assertions';
 import { openUpload, postImage } from './support/client';

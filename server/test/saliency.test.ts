@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+
 import { equalizeConfidence, hardenMask, hasSubject } from '../src/extraction/saliency';
 import { assertProperty, createRowMask, drawMask, isInSquare } from './support/masks';
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { z } from 'zod';
 
 const DEFAULT_MODEL_PATH = path.resolve(import.meta.dirname, '../../models/u2netp.onnx');

@@ -1,4 +1,5 @@
 import type { Region } from 'sharp';
+
 import { ALPHA_OFFSET, RGBA_CHANNEL_COUNT } from './image';
 import type { Mask, RgbaImage } from './types';
 

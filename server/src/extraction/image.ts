@@ -1,4 +1,5 @@
 import sharp, { type Region, type Sharp } from 'sharp';
+
 import { MAX_IMAGE_DIMENSION } from '../config/limits.config';
 import type { RgbaImage } from './types';
 

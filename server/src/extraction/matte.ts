@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+
 import { OPAQUE } from './mask';
 import type { Mask, Size } from './types';
 

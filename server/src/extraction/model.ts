@@ -1,5 +1,7 @@
 import { availableParallelism } from 'node:os';
+
 import { InferenceSession, Tensor } from 'onnxruntime-node';
+
 import { createModelInput, MODEL_SIZE } from './modelInput';
 import type { PredictSaliency } from './types';
 

@@ -1,5 +1,6 @@
 import { workerData } from 'piscina';
 import sharp from 'sharp';
+
 import { RGBA_CHANNEL_COUNT } from './image';
 import { loadModel } from './model';
 import { extractSubject } from './pipeline';

@@ -1,5 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
+
 import { MAX_BODY_BYTES, MAX_BUFFERED_BYTES } from '../config/limits.config';
 import { RefusalError } from '../refusal';
 

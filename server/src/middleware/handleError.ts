@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
-import { RefusalError, REFUSALS, type RefusalCode } from '../refusal';
+
+import { type RefusalCode,RefusalError, REFUSALS } from '../refusal';
 
 const QUEUE_RETRY_SECONDS = 5;
 

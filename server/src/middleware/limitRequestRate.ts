@@ -1,6 +1,7 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context, MiddlewareHandler } from 'hono';
 import { rateLimiter } from 'hono-rate-limiter';
+
 import type { ServerConfig } from '../config/env.config';
 import { RefusalError } from '../refusal';
 

@@ -1,4 +1,5 @@
 import type { Context, Next } from 'hono';
+
 import { MAX_BODY_BYTES } from '../config/limits.config';
 import { RefusalError } from '../refusal';
 import { PNG_MEDIA_TYPE } from '../schemas/extraction.schema';

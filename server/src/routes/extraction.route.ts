@@ -1,4 +1,5 @@
 import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
+
 import type { ServerConfig } from '../config/env.config';
 import { MAX_BODY_MEGABYTES, MAX_IMAGE_DIMENSION } from '../config/limits.config';
 import { bufferUpload, type UploadEnv } from '../middleware/bufferUpload';

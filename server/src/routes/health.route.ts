@@ -1,4 +1,5 @@
 import { createRoute, OpenAPIHono } from '@hono/zod-openapi';
+
 import { healthSchema } from '../schemas/health.schema';
 import type { ExtractionQueue } from '../services/queue.service';
 

@@ -1,5 +1,6 @@
-import { z, type RouteConfig } from '@hono/zod-openapi';
-import { REFUSALS, type RefusalCode } from '../refusal';
+import { type RouteConfig,z } from '@hono/zod-openapi';
+
+import { type RefusalCode,REFUSALS } from '../refusal';
 
 const refusalSchema = z
   .object({ code: z.enum(Object.keys(REFUSALS)), message: z.string() })

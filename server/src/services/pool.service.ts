@@ -1,4 +1,5 @@
 import { Piscina } from 'piscina';
+
 import type { ExtractSubject } from '../extraction/types';
 
 export interface WorkerPool {

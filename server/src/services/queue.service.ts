@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+
 import { QUEUE_TIMEOUT_MS } from '../config/limits.config';
 import type { ExtractionResult, ExtractSubject } from '../extraction/types';
 import { RefusalError } from '../refusal';
