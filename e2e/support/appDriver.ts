@@ -6,7 +6,6 @@ import type { Preset } from '../../app/src/schemas/preset.schema';
 import type { CoffeeRecord } from '../../app/src/schemas/record.schema';
 import type { Settings } from '../../app/src/schemas/settings.schema';
 import type { Controls, CountedCall, DirectoryName, Seed, TestApi } from '../../dev/preview.types';
-import { installClock } from './clock';
 import { completeSeed, parseInstantMs, type PartialSeed } from './seed';
 import { startApp } from './startup';
 import { Touchscreen } from './touch';
@@ -43,7 +42,7 @@ export class AppDriver {
     const nowMs = now === null ? Date.now() : parseInstantMs(now, timeZone);
     this.pendingSeed = completeSeed(seed, nowMs, timeZone);
     await this.overrideTimeZone(timeZone);
-    if (now !== null) await installClock(this.page.context(), nowMs);
+    if (now !== null) await this.page.clock.install({ time: nowMs });
     await startApp(this.page, () => this.page.goto('/?bare'));
   }
 

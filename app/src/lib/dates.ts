@@ -1,41 +1,38 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { DateRange, LocalDate, PeriodUnit, Weekday } from '@/types/time.types';
 
-/** Calendar arithmetic runs in UTC, where neither the device's zone nor a clock change can affect it. */
-function toUtcDate(date: LocalDate): Date {
-  return new UTCDateMini(date);
-}
-
-function toLocalDate(utcDate: Date): LocalDate {
-  return utcDate.toISOString().slice(0, 10);
+/** The inverse of `parseISO`. Both use the engine's zone, so the zone and its clock changes cancel out. */
+function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toUtcDate(date), dayCount));
+  return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
 export function countDays({ startDate, endDate }: DateRange): number {
-  return differenceInCalendarDays(toUtcDate(endDate), toUtcDate(startDate)) + 1;
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  return eachDayOfInterval({ start: toUtcDate(startDate), end: toUtcDate(endDate) }).map(toLocalDate);
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toLocalDate);
 }
 
 export function getWeekRange(date: LocalDate, weekStartsOn: Weekday): DateRange {
-  const startDate = toLocalDate(startOfWeek(toUtcDate(date), { weekStartsOn }));
+  const startDate = toLocalDate(startOfWeek(parseISO(date), { weekStartsOn }));
   return { startDate, endDate: shiftDate(startDate, 6) };
 }
 
 export function getMonthRange(date: LocalDate): DateRange {
-  return { startDate: `${date.slice(0, 7)}-01`, endDate: toLocalDate(lastDayOfMonth(toUtcDate(date))) };
+  return { startDate: `${date.slice(0, 7)}-01`, endDate: toLocalDate(lastDayOfMonth(parseISO(date))) };
 }
 
 export function getYearRange(date: LocalDate): DateRange {
@@ -52,7 +49,7 @@ export function getPeriodRange(unit: PeriodUnit, date: LocalDate, weekStartsOn: 
 /** Moves `date` by whole periods. A day that the target month lacks becomes that month's last day. */
 export function shiftPeriod(unit: PeriodUnit, date: LocalDate, periodCount: number): LocalDate {
   if (unit === 'week') return shiftDate(date, periodCount * 7);
-  return toLocalDate(addMonths(toUtcDate(date), unit === 'month' ? periodCount : periodCount * 12));
+  return toLocalDate(addMonths(parseISO(date), unit === 'month' ? periodCount : periodCount * 12));
 }
 
 /** Returns the weeks of the month that contains `date`, with null for the days of adjacent months. */
