@@ -52,3 +52,9 @@
   outline: none;
   resize: none;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, a list would lose its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -9,13 +9,13 @@ interface LocalImageProps extends Omit<ImageProps, 'source'> {
 }
 
 /** Decorative unless given `alt`. It skips the disk cache, where a deleted photo would leave a copy. */
-export function LocalImage({ source, ...props }: LocalImageProps): ReactNode {
+export function LocalImage({ source, alt = '', ...props }: LocalImageProps): ReactNode {
   const { files } = useServices();
   return (
     <Image
       source={typeof source === 'string' ? { uri: files.documents.getUri(source) } : source}
       cachePolicy="memory"
-      alt=""
+      accessibilityLabel={alt}
       {...props}
     />
   );
