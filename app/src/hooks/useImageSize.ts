@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { Image } from 'react-native';
 
 import { useServices } from '@/contexts/useServices';
@@ -11,7 +11,10 @@ function readImageSize(uri: string): Promise<Size> {
 }
 
 /** The pixel size of a stored image. On Android, expo-image's `onLoad` reports the downsampled size instead. */
-export function useImageSize(fileName: string): UseQueryResult<Size> {
-  const uri = useServices().files.documents.getUri(fileName);
-  return useQuery({ queryKey: ['imageSize', uri], queryFn: () => readImageSize(uri) });
+export function useImageSize(fileName: string | null): UseQueryResult<Size> {
+  const { documents } = useServices().files;
+  return useQuery({
+    queryKey: ['imageSize', fileName],
+    queryFn: fileName === null ? skipToken : () => readImageSize(documents.getUri(fileName)),
+  });
 }

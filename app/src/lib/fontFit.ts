@@ -12,6 +12,9 @@ const MIN_FONT_SIZE = 10;
 /** The first code point of the scripts and emoji that are a full em wide. */
 const FIRST_WIDE_CODE_POINT = 0x2600;
 
+/** What stays on one line: a Chinese or Japanese character, or up to 32 other characters. */
+const WORD_PATTERN = /([\u3000-\u9fff]|[^\s\u3000-\u9fff]{1,32})\s*/g;
+
 function estimateCharacterWidthEm(character: string): number {
   if ((character.codePointAt(0) ?? 0) >= FIRST_WIDE_CODE_POINT) return 1.05;
   if (/[mwжмшщюы]/i.test(character)) return 1;
@@ -23,11 +26,11 @@ function estimateWidthEm(text: string): number {
   return Array.from(text, estimateCharacterWidthEm).reduce((sum, width) => sum + width, 0);
 }
 
-/** Returns Infinity when a word would have to be broken. Chinese and Japanese wrap after any character. */
+/** Returns Infinity when a word would have to be broken. */
 function countLines(text: string, lineWidthEm: number): number {
   let lineCount = 1;
   let line = '';
-  for (const word of text.match(/([\u3000-\u9fff]|[^\s\u3000-\u9fff]{1,24})\s*/g) ?? []) {
+  for (const word of text.match(WORD_PATTERN) ?? []) {
     if (estimateWidthEm(word.trim()) > lineWidthEm) return Infinity;
     const isOverflowing = estimateWidthEm((line + word).trim()) > lineWidthEm;
     if (isOverflowing) lineCount += 1;

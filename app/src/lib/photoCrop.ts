@@ -1,9 +1,5 @@
 import type { StickerPlacement } from '@/schemas/record.schema';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Rect, Size } from '@/types/geometry.types';
 
 export interface CroppablePhoto extends Size {
   /** Null when the photo has stickers whose positions are unknown, so that no part may be cropped. */
@@ -11,9 +7,7 @@ export interface CroppablePhoto extends Size {
 }
 
 /** A rectangle in the photo's pixels. */
-export interface PhotoCrop extends Size {
-  x: number;
-  y: number;
+interface PhotoCrop extends Rect {
   /** True when the crop has the aspect ratio of the slot. */
   fillsSlot: boolean;
 }
@@ -23,7 +17,7 @@ type Interval = [start: number, end: number];
 /** A photo fills a slot only while this fraction of its area stays visible. */
 const MIN_VISIBLE_FRACTION = 0.5;
 /** A photo that does not fill its slot is cropped only where its long edge exceeds this multiple of the other. */
-const MAX_ELONGATION = 2;
+const MAX_ELONGATION = 16 / 9;
 /** A cup usually stands a little below the middle of a photo. */
 const FOCUS = { x: 0.5, y: 0.56 };
 /** The clearance around a sticker, as a fraction of the photo's short edge. */
@@ -50,7 +44,7 @@ function getCropInterval(photo: CroppablePhoto, axis: 'x' | 'y', minLength: numb
   return [start, start + length];
 }
 
-function cropToMinSize(photo: CroppablePhoto, minSize: Size): Omit<PhotoCrop, 'fillsSlot'> {
+function cropToMinSize(photo: CroppablePhoto, minSize: Size): Rect {
   const [left, right] = getCropInterval(photo, 'x', minSize.width);
   const [top, bottom] = getCropInterval(photo, 'y', minSize.height);
   return { x: left, y: top, width: right - left, height: bottom - top };

@@ -1,3 +1,4 @@
+import { CAFFEINE_MG_RANGE, SUGAR_G_RANGE } from '@/schemas/fields.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord, DrinkValues } from '@/schemas/record.schema';
 
@@ -10,6 +11,8 @@ export interface NamedPreset extends Preset {
   /** The name in the user's language. */
   displayName: string;
 }
+
+type Amounts = Pick<DrinkValues, 'caffeineMg' | 'sugarG'>;
 
 /** Oldest first. */
 type RecordGroup = [CoffeeRecord, ...CoffeeRecord[]];
@@ -71,22 +74,23 @@ export function selectUsuals(
   ).filter((candidate) => candidate !== undefined);
 }
 
-/** An edit of the preset overrides the amounts that were logged before it. */
-function getUsualAmounts(
-  records: RecordGroup,
-  preset: Preset | undefined,
-): Pick<DrinkValues, 'caffeineMg' | 'sugarG'> {
+/** Returns null when a scaled amount exceeds what a record may hold. */
+function scalePresetAmounts(preset: Preset, sizeMl: number): Amounts | null {
+  const caffeineMg = scaleAmount(preset.caffeineMg, preset.defaultSizeMl, sizeMl);
+  const sugarG = scaleAmount(preset.sugarG, preset.defaultSizeMl, sizeMl);
+  return caffeineMg <= CAFFEINE_MG_RANGE.max && sugarG <= SUGAR_G_RANGE.max ? { caffeineMg, sugarG } : null;
+}
+
+/** Returns the amounts most often logged. An edit of the preset overrides those logged before it. */
+function getUsualAmounts(records: RecordGroup, preset: Preset | undefined): Amounts {
   const editedAtMs = preset === undefined ? -Infinity : Date.parse(preset.updatedAt);
   const [amountRecords] = groupByFrequency(
     records.filter(({ updatedAt }) => Date.parse(updatedAt) >= editedAtMs),
     ({ caffeineMg, sugarG }) => `${caffeineMg} ${sugarG}`,
   );
-  const [{ cupSizeMl, caffeineMg, sugarG }] = amountRecords ?? records;
-  if (amountRecords !== undefined || preset === undefined) return { caffeineMg, sugarG };
-  return {
-    caffeineMg: scaleAmount(preset.caffeineMg, preset.defaultSizeMl, cupSizeMl),
-    sugarG: scaleAmount(preset.sugarG, preset.defaultSizeMl, cupSizeMl),
-  };
+  const presetAmounts = preset && scalePresetAmounts(preset, records[0].cupSizeMl);
+  const { caffeineMg, sugarG } = amountRecords?.[0] ?? presetAmounts ?? records[0];
+  return { caffeineMg, sugarG };
 }
 
 /** Returns the drink at its most logged size, with the price most often logged for that size in `currency`. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
@@ -11,15 +12,19 @@ import { SearchSpinner } from './SearchSpinner';
 /** The figures grow while the search runs, and are announced once they are final. */
 export function SearchSummary({ totals }: { totals: SearchTotals }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatSpend } = useFormatter();
   const found = t('history.found', { count: totals.cupCount });
   const spent = t('history.spent', { amount: formatSpend(totals.spend).join(' + ') });
   const announcement = totals.isFinal ? `${found}, ${spent}` : null;
 
   useEffect(() => {
-    if (announcement !== null) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+    if (announcement !== null && navigation.isFocused()) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [announcement, navigation]);
 
+  if (totals.cupCount === 0) return null;
   return (
     <View
       accessible

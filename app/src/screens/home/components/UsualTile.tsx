@@ -44,7 +44,7 @@ export function UsualTile({ drink, isFullWidth }: UsualTileProps): ReactNode {
       onAccessibilityAction={openForm}
       onPress={() => logCup(drink)}
       onLongPress={openForm}
-      className={isFullWidth ? 'flex-none flex-row gap-5' : 'gap-0.5 px-1.5 py-1.5'}
+      className={isFullWidth ? 'flex-none flex-row gap-5' : 'justify-start gap-0.5 px-1 py-1.5'}
     >
       <View>
         <PresetSticker preset={preset} size={isFullWidth ? 52 : 34} />

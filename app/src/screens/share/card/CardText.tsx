@@ -35,14 +35,12 @@ export function CardText({
   children,
 }: CardTextProps): ReactNode {
   const fontSize = typeof size === 'number' ? size : fitFontSize(children, size);
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text
       allowFontScaling={false}
       className={className}
-      style={[
-        { color, fontFamily: FONT_FAMILIES[font], fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },
-        VARIANT_STYLES[variant],
-      ]}
+      style={[{ color, fontFamily: FONT_FAMILIES[font], fontSize, lineHeight }, VARIANT_STYLES[variant]]}
     >
       {children}
     </Text>

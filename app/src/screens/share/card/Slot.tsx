@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { Size } from '@/lib/photoCrop';
+import type { Size } from '@/types/geometry.types';
 
 import { usePendingLoad } from '../hooks/usePendingLoad';
 

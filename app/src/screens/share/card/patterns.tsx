@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Size } from '@/types/geometry.types';
 
 import { CARD_HEIGHT, CARD_WIDTH } from '../card.config';
 
@@ -26,35 +28,30 @@ export function Grid({ color, spacing, lineWidth }: GridProps): ReactNode {
   );
 }
 
-const RAY_COUNT = 16;
+const BEAN_SPACING = 64;
+/** The two halves of a bean, around its center. */
+const BEAN_PATH = 'M-1-12C-12-11-12 11-1 12C-5 4 2-4-1-12ZM1-12C12-11 12 11 1 12C-3 4 4-4 1-12Z';
+/** Turning each bean by the golden angle keeps neighbors from pointing the same way. */
+const GOLDEN_ANGLE_DEGREES = 137.5;
 
-/** Covers its parent, which measures `width` by `height`, with rays around a disc. */
-export function Sunburst({
-  color,
-  width,
-  height,
-}: {
-  color: string;
-  width: number;
-  height: number;
-}): ReactNode {
-  function getRayCorner(turn: number): string {
-    const angle = (2 * Math.PI * turn) / RAY_COUNT;
-    return `${CARD_HEIGHT * Math.cos(angle)} ${CARD_HEIGHT * Math.sin(angle)}`;
-  }
-  const rays = Array.from(
-    { length: RAY_COUNT },
-    (_, index) => `M0 0L${getRayCorner(index - 0.25)}L${getRayCorner(index + 0.25)}Z`,
-  );
+/** Lists evenly spaced positions that are centered in `length` and leave room for a whole bean. */
+function listBeanPositions(length: number): number[] {
+  const count = Math.round(length / BEAN_SPACING);
+  return Array.from({ length: count }, (_, index) => ((index + 0.5) * length) / count);
+}
+
+/** Covers its parent, which measures `width` by `height`, with staggered rows of coffee beans. */
+export function Beans({ color, width, height }: Size & { color: string }): ReactNode {
+  const columns = listBeanPositions(width);
+  const staggeredColumns = columns.slice(1).map((x) => x - width / columns.length / 2);
+  const transforms = listBeanPositions(height)
+    .flatMap((y, rowIndex) => (rowIndex % 2 === 0 ? columns : staggeredColumns).map((x) => `${x} ${y}`))
+    .map((position, index) => `translate(${position}) rotate(${index * GOLDEN_ANGLE_DEGREES})`);
   return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-      style={StyleSheet.absoluteFill}
-    >
-      <Path d={rays.join('')} fill={color} />
-      <Circle r={Math.min(width, height) * 0.36} fill={color} />
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      {transforms.map((transform, index) => (
+        <Path key={index} d={BEAN_PATH} transform={transform} fill={color} />
+      ))}
     </Svg>
   );
 }

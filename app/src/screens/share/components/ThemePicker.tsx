@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { DenseText } from '@/components/Text';
 import { SHARE_CARD_THEMES, type ShareCardTheme } from '@/schemas/shareCard.schema';
 
 import { CARD_THEMES } from '../themes/cardThemes';
@@ -38,9 +38,9 @@ export function ThemePicker({ selectedTheme, onSelect }: ThemePickerProps): Reac
             {isSelected && <Check aria-hidden color={colors.text} size={18} strokeWidth={2.5} />}
           </View>
         </View>
-        <Text variant="footnote" tone={isSelected ? 'foreground' : 'muted'}>
+        <DenseText size="xs" tone={isSelected ? 'foreground' : 'muted'}>
           {t(`share.themes.${theme}`)}
-        </Text>
+        </DenseText>
       </Pressable>
     );
   }

@@ -2,21 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitFontSize } from '@/lib/fontFit';
-import { cropPhoto, type Size } from '@/lib/photoCrop';
+import { cropPhoto } from '@/lib/photoCrop';
+import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';
 import { CardSticker } from '../card/CardImage';
 import { CardText } from '../card/CardText';
 import { CroppedPhoto } from '../card/CroppedPhoto';
-import { Sunburst } from '../card/patterns';
+import { Beans } from '../card/patterns';
 import { Slot } from '../card/Slot';
 
 export const CREAM_COLORS = {
   background: '#F6ECDA',
   text: '#2E190F',
   muted: '#73573F',
-  panel: '#E2BE8C',
-  rays: '#E9CCA2',
+  panel: '#E4C291',
+  beans: '#D5AB73',
 };
 
 const TEXT_WIDTH = 476;
@@ -34,7 +35,7 @@ function Picture({ content, size }: { content: CardContent; size: Size }): React
       className="items-center justify-center overflow-hidden"
       style={{ ...size, borderRadius: PANEL_RADIUS, backgroundColor: CREAM_COLORS.panel }}
     >
-      <Sunburst color={CREAM_COLORS.rays} {...size} />
+      <Beans color={CREAM_COLORS.beans} {...size} />
       {photo === null ? (
         <CardSticker source={stickerSource} size={Math.min(size.height * 0.8, 384)} rotationDegrees={-6} />
       ) : (
@@ -42,6 +43,7 @@ function Picture({ content, size }: { content: CardContent; size: Size }): React
           <CroppedPhoto
             photo={photo}
             bounds={{ width: size.width - PRINT_INSET, height: size.height - PRINT_INSET }}
+            paperColor="white"
           />
         </View>
       )}

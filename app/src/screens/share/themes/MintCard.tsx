@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitFontSize } from '@/lib/fontFit';
-import { cropPhoto, fitInside, type Size } from '@/lib/photoCrop';
+import { cropPhoto, fitInside } from '@/lib/photoCrop';
+import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';
 import { CardSticker } from '../card/CardImage';
 import { CardText } from '../card/CardText';
 import { CroppedPhoto } from '../card/CroppedPhoto';
-import { Grid, Sunburst } from '../card/patterns';
+import { Beans, Grid } from '../card/patterns';
 import { Slot } from '../card/Slot';
 
 export const MINT_COLORS = {
@@ -17,7 +18,7 @@ export const MINT_COLORS = {
   muted: '#4D6860',
   grid: '#A2DAC6',
   panel: '#FBC145',
-  rays: '#FDD26E',
+  beans: '#F5AF36',
   tape: '#F2697FE0',
 };
 
@@ -25,16 +26,16 @@ const BADGE_COLORS = ['#FFE08F', '#FAC3CB', '#B5D8F7', '#FFF7E8'];
 const BADGE_SIZE = 112;
 const PRINT_BORDER = 16;
 const NAME_HEIGHT = 60;
-const TIME_HEIGHT = 24;
-const CORNER_STICKER_SIZE = 104;
+const TIME_HEIGHT = 36;
+const CORNER_STICKER_SIZE = 90;
 /** The part of the caption's width that the corner sticker covers. */
-const CORNER_STICKER_INSET = 68;
+const CORNER_STICKER_INSET = 56;
 const MIN_CAPTION_WIDTH = 260;
 
 function Caption({ content, width }: { content: CardContent; width: number }): ReactNode {
   const { name, time } = content;
   return (
-    <View className="min-h-18 justify-center gap-0.5 py-3.5" style={{ width }}>
+    <View className="min-h-20 justify-center gap-0.5 py-3.5" style={{ width }}>
       {name !== null && (
         <CardText
           color={MINT_COLORS.text}
@@ -45,7 +46,9 @@ function Caption({ content, width }: { content: CardContent; width: number }): R
         </CardText>
       )}
       {time !== null && (
-        <CardText color={MINT_COLORS.muted} size={15}>{`${time.date} · ${time.timeOfDay}`}</CardText>
+        <CardText color={MINT_COLORS.muted} size={{ maxFontSize: 15, width, height: TIME_HEIGHT }}>
+          {[time.date, time.timeOfDay].join(width < MIN_CAPTION_WIDTH ? '\n' : ' · ')}
+        </CardText>
       )}
     </View>
   );
@@ -69,16 +72,16 @@ function InstantPrint({ content, size }: { content: CardContent; size: Size }): 
             className="items-center justify-center"
             style={{ ...bounds, backgroundColor: MINT_COLORS.panel }}
           >
-            <Sunburst color={MINT_COLORS.rays} {...bounds} />
+            <Beans color={MINT_COLORS.beans} {...bounds} />
             <CardSticker source={stickerSource} size={310} rotationDegrees={-8} />
           </View>
         ) : (
-          <CroppedPhoto photo={photo} bounds={bounds} />
+          <CroppedPhoto photo={photo} bounds={bounds} paperColor="white" />
         )}
       </View>
       <Caption content={content} width={captionWidth - (photo === null ? 0 : CORNER_STICKER_INSET)} />
-      <View className="absolute inset-x-0 -top-5 items-center">
-        <View className="h-8 w-32 -rotate-3" style={{ backgroundColor: MINT_COLORS.tape }} />
+      <View className="absolute inset-x-0 -top-6 items-center">
+        <View className="h-9 w-32 -rotate-3" style={{ backgroundColor: MINT_COLORS.tape }} />
       </View>
       {photo !== null && (
         <View className="absolute -right-7 -bottom-4">
@@ -120,7 +123,7 @@ function MetricBadges({ metrics }: { metrics: CardMetric[] }): ReactNode {
 /** A scrapbook page: an instant print taped to graph paper, with the figures as round badges. */
 export function MintCard({ content }: { content: CardContent }): ReactNode {
   return (
-    <View className="flex-1 gap-4 pt-9 pb-5" style={{ backgroundColor: MINT_COLORS.background }}>
+    <View className="flex-1 gap-3 pt-10 pb-5" style={{ backgroundColor: MINT_COLORS.background }}>
       <Grid color={MINT_COLORS.grid} spacing={27} lineWidth={1.5} />
       <View className="flex-1 px-13">
         <Slot>{(size) => <InstantPrint content={content} size={size} />}</Slot>

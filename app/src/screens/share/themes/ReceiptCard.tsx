@@ -6,7 +6,7 @@ import type { CardContent, CardMetric } from '../card.types';
 import { CardSticker } from '../card/CardImage';
 import { CardText, type CardTextProps } from '../card/CardText';
 import { CroppedPhoto } from '../card/CroppedPhoto';
-import { Grid, Sunburst } from '../card/patterns';
+import { Beans, Grid } from '../card/patterns';
 import { Slot } from '../card/Slot';
 
 export const RECEIPT_COLORS = {
@@ -14,7 +14,7 @@ export const RECEIPT_COLORS = {
   text: '#26211E',
   checks: '#A32A1A47',
   paper: '#FFFDF8',
-  rays: '#F3EBDD',
+  beans: '#EFE5D3',
 };
 
 const PAPER = { width: 416, height: 624 };
@@ -113,7 +113,7 @@ export function ReceiptCard({ content }: { content: CardContent }): ReactNode {
         <Slot>
           {(size) => (
             <>
-              <Sunburst color={RECEIPT_COLORS.rays} {...size} />
+              <Beans color={RECEIPT_COLORS.beans} {...size} />
               {photo === null ? (
                 <CardSticker
                   source={stickerSource}
@@ -121,7 +121,7 @@ export function ReceiptCard({ content }: { content: CardContent }): ReactNode {
                   rotationDegrees={6}
                 />
               ) : (
-                <CroppedPhoto photo={photo} bounds={size} />
+                <CroppedPhoto photo={photo} bounds={size} paperColor={RECEIPT_COLORS.paper} />
               )}
             </>
           )}

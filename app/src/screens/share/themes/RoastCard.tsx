@@ -2,24 +2,24 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitFontSize } from '@/lib/fontFit';
-import type { Size } from '@/lib/photoCrop';
+import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';
 import { CardSticker } from '../card/CardImage';
 import { CardText } from '../card/CardText';
 import { CroppedPhoto } from '../card/CroppedPhoto';
-import { Sunburst } from '../card/patterns';
+import { Beans } from '../card/patterns';
 import { Slot } from '../card/Slot';
 
 export const ROAST_COLORS = {
   background: '#1F120B',
   text: '#FFF7E8',
   gold: '#DDA15E',
-  rule: '#8A6238',
-  rays: '#2E1B10',
+  rule: '#A87843',
+  beans: '#382113',
 };
 
-const RULE_WIDTH = 1.5;
+const RULE_WIDTH = 1;
 const METRIC_WIDTH = 124;
 /** The cells cover a surface in the rule's color, which shows through the gaps between them. */
 const CELL_STYLE = { backgroundColor: ROAST_COLORS.background };
@@ -27,7 +27,7 @@ const CELL_STYLE = { backgroundColor: ROAST_COLORS.background };
 function Picture({ content, size }: { content: CardContent; size: Size }): ReactNode {
   return (
     <>
-      <Sunburst color={ROAST_COLORS.rays} {...size} />
+      <Beans color={ROAST_COLORS.beans} {...size} />
       {content.photo === null ? (
         <CardSticker
           source={content.stickerSource}
@@ -42,7 +42,7 @@ function Picture({ content, size }: { content: CardContent; size: Size }): React
 }
 
 function MetricCells({ metrics, isRow }: { metrics: CardMetric[]; isRow: boolean }): ReactNode {
-  const textBox = { maxFontSize: 24, width: METRIC_WIDTH - 16 };
+  const textBox = { maxFontSize: 24, width: METRIC_WIDTH - 8 };
   const fontSize = Math.min(...metrics.map(({ value }) => fitFontSize(value, textBox)));
   return (
     <View
