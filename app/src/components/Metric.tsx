@@ -12,16 +12,18 @@ interface MetricContentProps {
   /** One line each. */
   values: string[];
   tone?: Tone;
+  /** Leaves the icon's width to the text. */
+  isIconHidden?: boolean;
 }
 
 interface MetricProps extends MetricContentProps {
   orientation?: 'row' | 'column';
 }
 
-function MetricContent({ icon, label, values, tone, orientation }: MetricProps): ReactNode {
+function MetricContent({ icon, label, values, tone, isIconHidden, orientation }: MetricProps): ReactNode {
   return (
     <>
-      <IconDisc icon={icon} />
+      {!isIconHidden && <IconDisc icon={icon} />}
       <View className={orientation === 'column' ? 'items-center' : 'shrink'}>
         {values.map((value) => (
           <Text key={value} variant="heading" tone={tone} className="leading-tight">

@@ -15,8 +15,8 @@ interface SectionCardProps {
 export function SectionCard({ title, trailing, children }: SectionCardProps): ReactNode {
   return (
     <Surface className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" aria-level={2} variant="strong" className="max-w-full">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
+        <Text role="heading" aria-level={2} variant="strong" className="grow basis-1/3">
           {title}
         </Text>
         {trailing && <View className="-my-2.5 max-w-full">{trailing}</View>}

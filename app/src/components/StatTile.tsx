@@ -49,8 +49,8 @@ export function StatTileGrid({ children }: { children: ReactNode }): ReactNode {
 export function StatTile({ title, values, footnotes = [], changes = [], tone }: StatTileProps): ReactNode {
   const isSingleColumn = useIsSingleColumn();
   const isNarrow = useEffectiveWidth() < 375;
-  const maxTitleLength = isNarrow ? 8 : 11;
-  const valueVariant = values.some((value) => value.length > maxTitleLength) ? 'heading' : 'title';
+  const maxLargeValueLength = isNarrow ? 8 : 10;
+  const valueVariant = values.some((value) => value.length > maxLargeValueLength) ? 'heading' : 'title';
   const changeTexts = changes.map(({ accessibleText }) => accessibleText);
 
   return (

@@ -3,7 +3,7 @@ import { getMeasureValue, type Measure } from './measures';
 import type { Money } from './money';
 import type { PeriodSummary } from './periodSummary';
 
-export interface BudgetStatus {
+interface BudgetStatus {
   spentMinor: number;
   /** Negative when the budget is exceeded. */
   remainingMinor: number;

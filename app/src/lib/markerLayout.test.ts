@@ -6,6 +6,10 @@ test('a marker with room is centered on its position', () => {
   expect(layOutMarkers([{ centerX: 100, width: 40 }], 300)).toEqual([80]);
 });
 
+test('two markers at one position move apart symmetrically', () => {
+  expect(layOutMarkers(Array(2).fill({ centerX: 100, width: 40 }), 300)).toEqual([60, 100]);
+});
+
 test('markers that are wider than the row overlap evenly', () => {
   expect(layOutMarkers(Array(4).fill({ centerX: 50, width: 40 }), 100)).toEqual([0, 20, 40, 60]);
 });

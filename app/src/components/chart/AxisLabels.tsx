@@ -17,7 +17,7 @@ export function AxisLabels({ labels }: { labels: readonly AxisLabel[] }): ReactN
       <DenseText
         size="xs"
         tone={isEmphasized ? 'foreground' : 'muted'}
-        className={isEmphasized ? 'px-0.5 font-bold' : 'px-0.5'}
+        className={isEmphasized ? 'px-1.5 font-bold' : 'px-0.5'}
       >
         {text}
       </DenseText>

@@ -43,7 +43,8 @@ function LatestTimeRow({ model, drink }: { model: BedtimeModel; drink: DrinkValu
   const preset = usePreset(presetId);
   const { text, tone } = useLatestTime(model, caffeineMg);
   const levelMg = getBedtimeLevelMg(addDose(model, { timeMs: nowMs, caffeineMg }));
-  const footnote = t('caffeine.latest.ifNow', { amount: formatLevel(levelMg) });
+  const footnoteKey = nowMs < model.timeWindow.bedtimeMs ? 'ifNow' : 'ifNowAfterBedtime';
+  const footnote = t(`caffeine.latest.${footnoteKey}`, { amount: formatLevel(levelMg) });
 
   return (
     <View

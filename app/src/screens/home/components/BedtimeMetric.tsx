@@ -9,7 +9,7 @@ import { useBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useFormatLevel } from '@/hooks/useFormatLevel';
 import { getBedtimeLevelMg } from '@/lib/bedtime';
 
-export function BedtimeMetric(): ReactNode {
+export function BedtimeMetric({ isIconHidden }: { isIconHidden: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatLevel = useFormatLevel();
@@ -18,6 +18,7 @@ export function BedtimeMetric(): ReactNode {
   return (
     <MetricButton
       icon={Moon}
+      isIconHidden={isIconHidden}
       label={t('caffeine.atBedtime')}
       values={[formatLevel(getBedtimeLevelMg(model))]}
       onPress={() => navigation.navigate('Caffeine')}

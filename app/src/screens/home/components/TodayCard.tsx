@@ -9,7 +9,7 @@ import { Metric } from '@/components/Metric';
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useDayRecords } from '@/hooks/useDays';
-import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
+import { useEffectiveWidth, useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { sumRecords } from '@/lib/totals';
 
@@ -21,17 +21,28 @@ export function TodayCard(): ReactNode {
   const { formatNumber, formatSpend } = useFormatter();
   const { isBedtimeEstimateEnabled } = useSettings();
   const isSingleColumn = useIsSingleColumn();
+  const isIconHidden = useEffectiveWidth() < 375;
   const totals = sumRecords(useDayRecords(useToday()));
 
   return (
     <Surface
-      className={isSingleColumn ? 'items-center gap-3' : 'flex-row items-center justify-evenly gap-4 py-3'}
+      className={isSingleColumn ? 'items-center gap-3' : 'flex-row items-center justify-evenly gap-3 p-3'}
     >
       <CaffeineRing caffeineMg={totals.caffeineMg} />
       <View className={isSingleColumn ? 'w-full gap-3' : 'shrink gap-2'}>
-        <Metric icon={Coffee} label={t('home.cupsToday')} values={[formatNumber(totals.cupCount)]} />
-        <Metric icon={Wallet} label={t('common.spent')} values={formatSpend(totals.spend)} />
-        {isBedtimeEstimateEnabled && <BedtimeMetric />}
+        <Metric
+          icon={Coffee}
+          isIconHidden={isIconHidden}
+          label={t('home.cupsToday')}
+          values={[formatNumber(totals.cupCount)]}
+        />
+        <Metric
+          icon={Wallet}
+          isIconHidden={isIconHidden}
+          label={t('common.spent')}
+          values={formatSpend(totals.spend)}
+        />
+        {isBedtimeEstimateEnabled && <BedtimeMetric isIconHidden={isIconHidden} />}
       </View>
     </Surface>
   );

@@ -19,6 +19,7 @@ import type { CoffeeRecord } from '@/schemas/record.schema';
 
 const PLOT_HEIGHT = 72;
 const AXIS_HOURS = [6, 12, 18];
+const NARROW_AXIS_HOURS = [6, 18];
 const DAY_PARTS = [
   { name: 'morning', icon: Sunrise, startHour: 6, endHour: 12 },
   { name: 'afternoon', icon: Sun, startHour: 12, endHour: 18 },
@@ -30,6 +31,7 @@ export function TimeOfDayCard({ records }: { records: readonly CoffeeRecord[] })
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const isNarrow = useEffectiveWidth() < 340;
+  const axisHours = isNarrow ? NARROW_AXIS_HOURS : AXIS_HOURS;
   const cupCounts = countCupsByHour(records, useSystemSettings().timeZone);
   const formatHour = (hour: number): string => formatTime(`${String(hour).padStart(2, '0')}:00`);
   const readings = cupCounts.flatMap((count, hour) =>
@@ -45,7 +47,7 @@ export function TimeOfDayCard({ records }: { records: readonly CoffeeRecord[] })
             <Bars bars={cupCounts.map((value) => ({ value }))} width={width} height={PLOT_HEIGHT} />
           )}
         />
-        <AxisLabels labels={AXIS_HOURS.map((hour) => ({ text: formatHour(hour), fraction: hour / 24 }))} />
+        <AxisLabels labels={axisHours.map((hour) => ({ text: formatHour(hour), fraction: hour / 24 }))} />
       </View>
       <View className="flex-row flex-wrap gap-y-3">
         {DAY_PARTS.map(({ name, icon, startHour, endHour }) => {
