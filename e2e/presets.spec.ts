@@ -180,6 +180,7 @@ test('the editor returns with the photo after a kill while the camera was open',
   await app.open({ settings: { aiExtractionConsent: true } });
   await openPresetEditor(page, 'Add preset');
   await getField(page, 'Drink name').fill('Office mug');
+  await getButton(page, 'Upload').click();
   await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Camera').click()]);
   const pendingPhoto = await createPng(64, 64);
   await app.setControls({ pendingImageUri: `data:image/png;base64,${pendingPhoto.toString('base64')}` });
