@@ -15,6 +15,7 @@ const DEFAULT_CONTROLS: Controls = {
   extractorMode: EXTRACT_URL ? 'server' : 'success',
   extractUrl: EXTRACT_URL,
   fontScale: 1,
+  pendingImageUri: null,
 };
 
 function readChangedControls(): Partial<Controls> {

@@ -17,6 +17,8 @@ export interface Controls {
   /** The address that the `server` mode hands to the app's HTTP adapter. */
   extractUrl: string | undefined;
   fontScale: number;
+  /** A photo that the camera took while the app was killed. The app's next start collects it. */
+  pendingImageUri: string | null;
 }
 
 /** The demo year, or a record count. */

@@ -4,6 +4,7 @@ import { imagePicker } from '@cupfolio/app/device/imagePicker.device';
 import type { Device } from '@/types/device.types';
 import type { ImagePicker } from '@/types/media.types';
 
+import { readControls, updateControls } from '../controls';
 import { trackTemporaryFile } from '../disk/temporaryFiles';
 import { getPermissionStatus, requestPermission } from './permissions';
 
@@ -16,7 +17,11 @@ export const previewImagePicker: ImagePicker = {
     if (result.status === 'picked') trackTemporaryFile(result.uri);
     return result;
   },
-  getPendingImageUri: () => imagePicker.getPendingImageUri(),
+  getPendingImageUri: async () => {
+    const { pendingImageUri } = readControls();
+    updateControls({ pendingImageUri: null });
+    return pendingImageUri;
+  },
 };
 
 export async function pickPreviewDocument(): ReturnType<Device['pickDocument']> {

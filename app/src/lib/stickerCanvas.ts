@@ -1,7 +1,8 @@
 import type { StickerPlacement } from '@/schemas/record.schema';
 import type { Point, Rect, Size } from '@/types/geometry.types';
 
-import { clampNumber, getDistance, getStickerSquare, type PlacementChange } from './stickerPlacement';
+import { clampNumber, getAngle, getDistance } from './geometry';
+import { getStickerSquare } from './stickerPlacement';
 
 /** The decorator's touch area and the photo inside it, in points. */
 export interface CanvasLayout extends Size {
@@ -31,11 +32,6 @@ export function createCanvasLayout(canvasSize: Size, photoSize: Size): CanvasLay
   const height = photoSize.height * scale;
   const photoRect = { x: (canvasSize.width - width) / 2, y: (canvasSize.height - height) / 2, width, height };
   return { width: canvasSize.width, height: canvasSize.height, photoRect };
-}
-
-function getAngle(center: Point, point: Point): number {
-  'worklet';
-  return Math.atan2(point.y - center.y, point.x - center.x);
 }
 
 /**
@@ -86,19 +82,4 @@ export function findStickerAt<Placement extends StickerPlacement>(
     if (axisDistance <= radius) squareHit = placement;
   }
   return circleHit ?? squareHit;
-}
-
-/** Returns the change that dragging the handle from `start` to `end` makes around the sticker's center. */
-export function getHandleChange(
-  placement: StickerPlacement,
-  start: Point,
-  end: Point,
-  canvas: CanvasLayout,
-): PlacementChange {
-  'worklet';
-  const { center } = getStickerSquare(placement, canvas.photoRect);
-  return {
-    scaleFactor: getDistance(center, end) / Math.max(getDistance(center, start), 1),
-    deltaRotation: getAngle(center, end) - getAngle(center, start),
-  };
 }

@@ -1,6 +1,8 @@
 import type { StickerPlacement } from '@/schemas/record.schema';
 import type { Point, Rect, Size } from '@/types/geometry.types';
 
+import { clampNumber, getDistance } from './geometry';
+
 /** A relative change of a placement, in the placement's own units. */
 export interface PlacementChange {
   deltaX?: number;
@@ -24,16 +26,6 @@ const INITIAL_POSITIONS: readonly Point[] = [
   { x: 0.25, y: 0.72 },
 ];
 const OCCUPIED_RADIUS = 0.15;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
-export function getDistance(first: Point, second: Point): number {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
 
 /** Places a new sticker at the first initial position that none of `placements` occupies. */
 export function createPlacement(

@@ -12,7 +12,7 @@ import { type CanvasLayout, getSelectionLayout, TOUCH_RADIUS } from '@/lib/stick
 import type { LiveSticker } from '../hooks/useStickerGestures';
 
 const OUTLINE_STYLE = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' } as const;
-const CONTROL_STYLE = { position: 'absolute', left: -TOUCH_RADIUS, top: -TOUCH_RADIUS } as const;
+const CONTROL_STYLE = { position: 'absolute', left: -TOUCH_RADIUS, top: -TOUCH_RADIUS, zIndex: 1 } as const;
 
 interface SelectionFrameProps {
   sticker: PlacedSticker;

@@ -1,121 +1,57 @@
 import { useEffect } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { PlacedSticker } from '@/lib/decoration';
-import {
-  type CanvasLayout,
-  findStickerAt,
-  getHandleChange,
-  getSelectionLayout,
-  TOUCH_RADIUS,
-} from '@/lib/stickerCanvas';
-import { changePlacement, getDistance, type PlacementChange } from '@/lib/stickerPlacement';
-import type { Point } from '@/types/geometry.types';
+import type { CanvasLayout } from '@/lib/stickerCanvas';
+import { beginGesture, type StickerGesture, updateGesture } from '@/lib/stickerGesture';
 
 import type { Decorator } from './useDecorator';
 
 /** The selected sticker as the UI thread shows it, which during a gesture is ahead of React's state. */
 export type LiveSticker = DerivedValue<PlacedSticker | null>;
 
-/** Lasts from the first finger down to the last finger up. */
-interface Interaction {
-  /** What a drag moves: the part that the first finger touched, or the sticker once it is pinched or rotated. */
-  target: 'sticker' | 'handle' | 'background';
-  startPoint: Point;
-  startSticker: PlacedSticker;
-  sticker: PlacedSticker;
-}
-
 /**
- * The gestures belong to the whole canvas, so a second finger counts wherever it lands. They run on the UI
- * thread and reach React only when an interaction begins and when it ends, which makes it one undo step.
+ * One recognizer on the whole canvas tracks every finger, so a second finger counts wherever it lands.
+ * Separate pinch and rotation recognizers would each skip the movement that activates them, and the sticker
+ * would slip. React is reached only when a gesture begins and when it ends, which makes it one undo step.
  */
 export function useStickerGestures(
   { stickers, selectedSticker, dispatch }: Decorator,
   canvas: CanvasLayout,
-): { gesture: ComposedGesture; liveSticker: LiveSticker } {
+): { gesture: PanGesture; liveSticker: LiveSticker } {
   const selection = useSharedValue(selectedSticker);
-  const interaction = useSharedValue<Interaction | null>(null);
-  const liveSticker = useDerivedValue(() => interaction.get()?.sticker ?? selection.get());
+  const activeGesture = useSharedValue<StickerGesture | null>(null);
+  const liveSticker = useDerivedValue(() => activeGesture.get()?.sticker ?? selection.get());
 
   useEffect(() => selection.set(selectedSticker), [selection, selectedSticker]);
 
-  function beginInteraction(startPoint: Point): void {
-    'worklet';
-    const selected = selection.get();
-    const controls = selected && getSelectionLayout(selected, canvas);
-    if (controls && getDistance(startPoint, controls.removeButton) <= TOUCH_RADIUS) return;
-
-    const isOnHandle = controls !== null && getDistance(startPoint, controls.handle) <= TOUCH_RADIUS;
-    const touchedSticker = isOnHandle ? selected : findStickerAt(startPoint, stickers, canvas);
-    const sticker =
-      touchedSticker === null || touchedSticker.key === selected?.key ? selected : touchedSticker;
-    if (sticker === null) return;
-
-    const touchedPart = isOnHandle ? 'handle' : 'sticker';
-    const target = touchedSticker === null ? 'background' : touchedPart;
-    interaction.set({ target, startPoint, startSticker: sticker, sticker });
-    scheduleOnRN(dispatch, { type: 'select', key: sticker.key });
-  }
-
-  function applyChange(change: PlacementChange): void {
-    'worklet';
-    const current = interaction.get();
-    if (current === null) return;
-    interaction.set({ ...current, target: 'sticker', sticker: changePlacement(current.sticker, change) });
-  }
-
-  function applyDrag(point: Point, offset: Point): void {
-    'worklet';
-    const current = interaction.get();
-    if (current?.target === 'sticker') {
-      applyChange({ deltaX: offset.x / canvas.photoRect.width, deltaY: offset.y / canvas.photoRect.height });
-    } else if (current?.target === 'handle') {
-      const change = getHandleChange(current.startSticker, current.startPoint, point, canvas);
-      interaction.set({ ...current, sticker: changePlacement(current.startSticker, change) });
-    }
-  }
-
-  function endInteraction(): void {
-    'worklet';
-    const current = interaction.get();
-    if (current === null) return;
-    const sticker = current.target === 'background' ? null : current.sticker;
-    selection.set(sticker);
-    interaction.set(null);
-    scheduleOnRN(dispatch, sticker === null ? { type: 'select', key: null } : { type: 'update', sticker });
-  }
-
-  const pan = Gesture.Pan()
-    .minDistance(2)
-    .averageTouches(true)
-    .onBegin(({ x, y }) => {
+  const gesture = Gesture.Pan()
+    .minDistance(1)
+    .onTouchesDown(({ changedTouches, allTouches }) => {
       'worklet';
-      beginInteraction({ x, y });
+      const [touch] = changedTouches;
+      const current =
+        activeGesture.get() ?? (touch && beginGesture(touch, stickers, selection.get(), canvas));
+      if (!current) return;
+      activeGesture.set({ ...current, touches: allTouches });
+      scheduleOnRN(dispatch, { type: 'select', key: current.sticker.key });
     })
-    .onStart(({ x, y, translationX, translationY, numberOfPointers }) => {
+    .onTouchesMove(({ allTouches }) => {
       'worklet';
-      // The recognizer omits the distance that activated it, which would leave the sticker behind the finger.
-      const start = interaction.get()?.startPoint;
-      if (start === undefined || numberOfPointers > 1) return;
-      applyDrag({ x, y }, { x: x - start.x - translationX, y: y - start.y - translationY });
+      const current = activeGesture.get();
+      if (current !== null) activeGesture.set(updateGesture(current, allTouches, canvas.photoRect));
     })
-    .onChange(({ x, y, changeX, changeY }) => {
+    .onFinalize(() => {
       'worklet';
-      applyDrag({ x, y }, { x: changeX, y: changeY });
-    })
-    .onFinalize(endInteraction);
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    'worklet';
-    // `scaleChange` is a ratio of finger distances, which is not finite when the fingers coincide.
-    if (Number.isFinite(scaleChange)) applyChange({ scaleFactor: scaleChange });
-  });
-  const rotation = Gesture.Rotation().onChange(({ rotationChange }) => {
-    'worklet';
-    applyChange({ deltaRotation: rotationChange });
-  });
+      const current = activeGesture.get();
+      if (current === null) return;
+      const sticker = current.keepsSelection ? current.sticker : null;
+      selection.set(sticker);
+      activeGesture.set(null);
+      scheduleOnRN(dispatch, sticker === null ? { type: 'select', key: null } : { type: 'update', sticker });
+    });
 
-  return { gesture: Gesture.Simultaneous(pan, pinch, rotation), liveSticker };
+  return { gesture, liveSticker };
 }
