@@ -61,7 +61,7 @@ function MetricLines({ metrics }: { metrics: CardMetric[] }): ReactNode {
           <Fragment key={field}>
             {(index === 0 || field === 'price') && (
               <View className={index === 0 ? 'pb-1.5' : 'py-1.5'}>
-                <DashedLine width={TEXT_WIDTH} height={1.5} dashes={[4, 3]} />
+                <DashedLine width={TEXT_WIDTH} height={1} dashes={[4, 3]} />
               </View>
             )}
             <View className="flex-row justify-between">
