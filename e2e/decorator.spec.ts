@@ -4,7 +4,7 @@ import { expect, test } from './support';
 import {
   DECORATED_PHOTO_NAME,
   FLAG_PLACEMENT,
-  getCanvasPhoto,
+  getPhoto,
   listPhotoNames,
   openDecorator,
   PHOTO_NAME,
@@ -25,7 +25,7 @@ test('the flattened photo shows the sticker where it was put and turned, and no 
   await openDecorator(app, page);
   await page.getByRole('tab', { name: 'Drinks' }).click();
   await getButton(page, 'Add sticker: Flag').click();
-  const photoBox = await getCanvasPhoto(page).boundingBox();
+  const photoBox = await getPhoto(page).boundingBox();
   await app.touch.swipe(getRow(page, 'Flag'), { x: -photoBox.width / 4, y: photoBox.height / 8 });
   const stickerBox = await getRow(page, 'Flag').boundingBox();
   // From the bottom right corner to the bottom left corner is a quarter turn clockwise.
@@ -134,7 +134,7 @@ test('a sticker that is dragged off a corner stays on the photo and can be dragg
   await app.touch.swipe(getRow(page, 'Flag'), { x: 85, y: 200 });
   await expect.poll(() => readAnnouncedPlacement(page, 'Flag')).toMatchObject({ x: 100, y: 100 });
 
-  const { x, y, width, height } = await getCanvasPhoto(page).boundingBox();
+  const { x, y, width, height } = await getPhoto(page).boundingBox();
   await page.mouse.move(x + width, y + height);
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 4 });

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { expect, test } from './support';
+import { getPhoto } from './support/decorator';
 import {
   BLUE,
   createJpeg,
@@ -22,10 +23,6 @@ import {
 } from './support/screens';
 
 const HEART_PLACEMENT = { stickerId: 'decoration/heart', x: 0.5, y: 0.5, scale: 0.3, rotation: 0 };
-
-function getPhotoPreview(page) {
-  return page.getByRole('img', { name: 'Photo of this cup', exact: true });
-}
 
 async function expectImageColor(container, expectedColor) {
   await expect(async () => {
@@ -123,7 +120,7 @@ test('the form and its photo come back after a kill while the camera is open', a
   await app.restart();
 
   await expect(getField(page, 'Notes')).toHaveValue('Half typ');
-  await expectImageColor(getPhotoPreview(page), GREEN);
+  await expectImageColor(getPhoto(page), GREEN);
   await getButton(page, 'Save').click();
   await app.restart();
   await expect(getCalendarDay(page, 'January 13')).toHaveAccessibleName(/1 cup/);
@@ -147,7 +144,7 @@ test.describe('a record with a decorated photo', () => {
 
   test('discarding a replacement deletes only the new file', async ({ app, page }) => {
     await replaceWithGreenPhoto(app, page);
-    await expect(getPhotoPreview(page)).toBeVisible();
+    await expect(getPhoto(page)).toBeVisible();
 
     await getButton(page, 'Back').click();
     await confirmDialog(page, 'Discard');

@@ -53,7 +53,7 @@ export async function openDecorator(
   await getButton(page, 'Done').waitFor();
 }
 
-export function getCanvasPhoto(page: Page): Locator {
+export function getPhoto(page: Page): Locator {
   return page.getByRole('img', { name: 'Photo of this cup', exact: true });
 }
 

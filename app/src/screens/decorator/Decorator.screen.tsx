@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeaderButton } from '@/components/HeaderButton';
-import { Notice } from '@/components/Notice';
 import { useImageSize } from '@/hooks/useImageSize';
 import { MainLayout } from '@/layouts/Main.layout';
 import { createCanvasLayout } from '@/lib/stickerCanvas';
 import type { Size } from '@/types/geometry.types';
 import type { StackScreenProps } from '@/types/navigation.types';
 
+import { DismissibleNotice } from './components/DismissibleNotice';
 import { PhotoFlattener } from './components/PhotoFlattener';
 import { StickerCanvas } from './components/StickerCanvas';
 import { StickerToolbar } from './components/StickerToolbar';
@@ -46,13 +46,6 @@ export function DecoratorScreen({ route }: StackScreenProps<'Decorator'>): React
         />
       )}
       <View className="flex-1 bg-background" style={{ pointerEvents: isLocked ? 'none' : 'auto' }}>
-        {(isPhotoMissing || droppedCount > 0) && (
-          <View className="px-4 pt-3">
-            <Notice
-              message={isPhotoMissing ? t('photo.missing') : t('decorator.dropped', { count: droppedCount })}
-            />
-          </View>
-        )}
         <View
           testID="sticker-canvas"
           className="flex-1 overflow-hidden"
@@ -70,6 +63,8 @@ export function DecoratorScreen({ route }: StackScreenProps<'Decorator'>): React
         <StickerToolbar decorator={decorator} />
         <StickerTray catalog={catalog} onSelect={decorator.addSticker} />
       </View>
+      {droppedCount > 0 && <DismissibleNotice message={t('decorator.dropped', { count: droppedCount })} />}
+      {isPhotoMissing && <DismissibleNotice message={t('photo.missing')} />}
     </MainLayout>
   );
 }

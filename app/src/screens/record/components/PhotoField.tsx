@@ -47,22 +47,24 @@ export function PhotoField({ photo, editor, onExpand }: PhotoFieldProps): ReactN
             onPress={editor.openDecorator}
             className="max-w-full grow px-3"
           />
-          <Button
-            variant="tertiary"
-            icon={isReplacing ? X : RefreshCw}
-            label={isReplacing ? t('common.cancel') : t('photo.replace')}
-            isDisabled={isPicking}
-            onPress={() => setPhotoUriToReplace(isReplacing ? null : photoUri)}
-            className="max-w-full grow px-3"
-          />
-          <IconButton
-            variant="danger-soft"
-            icon={Trash}
-            label={t('photo.remove')}
-            isDisabled={isPicking}
-            onPress={editor.removePhoto}
-            className="size-12"
-          />
+          <View className="max-w-full grow flex-row items-center gap-2">
+            <Button
+              variant="tertiary"
+              icon={isReplacing ? X : RefreshCw}
+              label={isReplacing ? t('common.cancel') : t('photo.replace')}
+              isDisabled={isPicking}
+              onPress={() => setPhotoUriToReplace(isReplacing ? null : photoUri)}
+              className="shrink grow px-3"
+            />
+            <IconButton
+              variant="danger-soft"
+              icon={Trash}
+              label={t('photo.remove')}
+              isDisabled={isPicking}
+              onPress={editor.removePhoto}
+              className="size-12"
+            />
+          </View>
         </View>
       </Surface>
       {isReplacing && (
