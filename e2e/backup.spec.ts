@@ -61,7 +61,8 @@ test('Merge previews the counts and keeps the local records', async ({ app, page
   await openImport(app, page, 'JSON', BACKUP_TEXT);
   await expect(getCountTile(page, 'Records, 3')).toContainText('2 new on this device');
   await expect(getCountTile(page, 'Presets, 17')).toContainText('1 custom preset');
-  await expect(getCountTile(page, 'Conflicts, 1')).toBeVisible();
+  // The shared record, and the built-in preset that is edited in the file.
+  await expect(getCountTile(page, 'Conflicts, 2')).toBeVisible();
 
   await confirmImport(page, 'Merge');
   await expect(page.getByText('Imported 2 records')).toBeVisible();

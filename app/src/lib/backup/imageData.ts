@@ -8,8 +8,5 @@ export function detectImageFormat(base64: string): ImageFormat | null {
 
 /** The platforms' decoders skip invalid characters, which would silently damage an image. */
 export function isValidBase64(text: string): boolean {
-  // A search, because an anchored pattern needs a backtracking stack as long as the text.
-  const paddingIndex = text.search(/[^A-Za-z0-9+/]/);
-  const padding = paddingIndex === -1 ? '' : text.slice(paddingIndex);
-  return text.length % 4 === 0 && ['', '=', '=='].includes(padding);
+  return text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
 }

@@ -23,7 +23,7 @@ export interface BackupContents {
 }
 
 /** The file names of an item's image and of the one derived from it: the decorated photo or the cut-out. */
-export interface StagedImages {
+interface StagedImages {
   originalName: string | null;
   derivedName: string | null;
 }
@@ -69,7 +69,9 @@ export function toImportedPreset(source: BackupPreset, images: StagedImages): Im
     stickerOriginalUri: storedImages.originalName,
     stickerExtractedUri: storedImages.derivedName,
   };
-  if (storedImages.originalName === null) delete item.stickerRevision;
+  // Without a revision, placements would refer to `updatedAt`, which any later edit changes.
+  if (storedImages.originalName !== null) item.stickerRevision ??= item.updatedAt;
+  else delete item.stickerRevision;
 
   const hadSticker = fields.stickerState === 'original' || fields.stickerState === 'extracted';
   return { item, isImageOmitted: hadSticker && images.originalName === null };

@@ -1,6 +1,6 @@
 import type { Settings } from '@/schemas/settings.schema';
 
-export interface LocalSettings {
+interface LocalSettings {
   /** The settings in effect, defaults included. */
   current: Settings;
   /** The settings that the user has changed on this device. */

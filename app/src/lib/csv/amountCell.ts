@@ -20,7 +20,7 @@ const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]?\d+$/i;
 /** A mark that cannot be grouping: it has other than three digits after it, or only a zero before it. */
 const DECIMAL_MARK_PATTERN = /^0?([.,])\d+$|([.,])(?:\d{1,2}|\d{4,})$/;
 
-export interface AmountFormat {
+interface AmountFormat {
   context: CsvContext;
   delimiter: string;
   /** The decimal mark of the file's unambiguous numbers, or null when they show none or both. */

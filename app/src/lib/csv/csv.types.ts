@@ -7,7 +7,7 @@ export type CsvField =
   'date' | 'time' | 'utcOffset' | 'drink' | 'size' | 'caffeine' | 'sugar' | 'price' | 'currency' | 'notes';
 
 /** The app's labels for each field in the language in use. */
-export type CsvLabels = Partial<Record<CsvField, string[]>>;
+type CsvLabels = Partial<Record<CsvField, string[]>>;
 
 export interface CsvColumn {
   index: number;

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/types/time.types';
 import { normalizeSearchText } from '../searchText';
 import { padDigits } from './timeCell';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

@@ -22,7 +22,7 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 /** Seconds or milliseconds since 1970. */
 const UNIX_TIME_PATTERN = /^(1\d{9})(?:\d{3}|\.\d+)?$/;
 
-export interface TimeFormat {
+interface TimeFormat {
   dateReader: DateReader;
   dateOrder: DateOrder;
   timeZone: string;

@@ -78,7 +78,9 @@ function parseRows(text: string, header: HeaderRow, reportProgress: ProgressRepo
 function isRecordRow(row: CsvRow, header: HeaderRow): boolean {
   if (row.rowNumber <= header.rowNumber) return false;
   if (SUMMARY_LABEL_PATTERN.test(getCell(row, header.columns.date))) return false;
-  return Object.values(header.columns).some((column) => !['', column.name].includes(getCell(row, column)));
+  return Object.values(header.columns).some(
+    (column) => column !== header.columns.notes && !['', column.name].includes(getCell(row, column)),
+  );
 }
 
 /** Corrects the columns whose cells hold something other than their name suggests. */

@@ -26,7 +26,7 @@ export interface BackupPreview {
     recordCount: number;
     photoCount: number;
     customPresetCount: number;
-    /** The conflicts in which the local copy is not the older one. */
+    /** The conflicts in which the local copy is the later one. */
     editCount: number;
   };
 }
@@ -41,10 +41,9 @@ function isPhotoLost(
   return !imported?.photoUri || getImageSize(imported.photoUri) !== localSize;
 }
 
-/** A built-in preset that is unchanged on this device is not in `local`, so it is never a conflict. */
 export async function previewBackup(
   contents: BackupContents,
-  local: Snapshot,
+  local: Pick<Snapshot, 'records' | 'presets'>,
   getImageSize: GetImageSize,
   task: Task,
 ): Promise<BackupPreview> {
@@ -60,7 +59,7 @@ export async function previewBackup(
   ): void {
     if (hasSameContent(kind, localItem, imported)) return;
     conflictCount += 1;
-    if (compareUpdateTimes(localItem, imported) >= 0) losses.editCount += 1;
+    if (compareUpdateTimes(localItem, imported) > 0) losses.editCount += 1;
   }
 
   await task.visitItems(local.records, (record) => {

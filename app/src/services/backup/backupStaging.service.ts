@@ -8,6 +8,7 @@ import type { FileSystem } from '@/types/storage.types';
 import type { TaskOptions, TransferFailure, TransferResult } from '@/types/transfer.types';
 
 import { StagedGeneration } from '../generation.service';
+import { readPresets } from '../preset.service';
 import type { Persistence } from '../services.types';
 import { type BackupPreview, previewBackup } from './backupPreview';
 import { assertFreeSpace, readChunks, readFileSize } from './fileStreams';
@@ -86,7 +87,7 @@ export function stageBackup(
   uri: string,
   options: TaskOptions,
 ): Promise<TransferResult<StagedBackup>> {
-  const { files } = persistence;
+  const { store, files } = persistence;
   return runTask(options, async (task) => {
     const sizeBytes = await readFileSize(files, uri);
     assertFreeSpace(files, sizeBytes);
@@ -98,7 +99,8 @@ export function stageBackup(
       task.startPhase(0.05, 0.9);
       const contents = await readContents(files, uri, new ItemStager(generation), task);
       task.startPhase(0.9, 0.95);
-      const local = await readSnapshot(persistence.store, task);
+      const { records } = await readSnapshot(store, task);
+      const local = { records, presets: readPresets(store) };
       task.startPhase(0.95, 1);
       const preview = await previewBackup(contents, local, files.documents.getSizeBytes, task);
       return { ...contents, generation, preview };

@@ -151,7 +151,7 @@ describe('the table', () => {
 
   test('a title, a remark beside the table and a row of totals are counted and left out', async () => {
     const { value } = await previewOnNewPhone(
-      'My log\ndate,caffeine,mood\n2027-01-13,80,\n,,tired\nTotal,80,',
+      'My log\ndate,caffeine,notes\n2027-01-13,80,\n,,tired\nTotal,80,',
     );
     expect(value).toMatchObject({ ignoredRowCount: 3, newRecords: [{ caffeineMg: 80 }] });
   });

@@ -1,5 +1,5 @@
-import { detectImageFormat, isValidBase64 } from '@/lib/backup/imageData';
 import type { ListItem } from '@/lib/backup/backupParser';
+import { detectImageFormat, isValidBase64 } from '@/lib/backup/imageData';
 import { type ImportedItem, toImportedPreset, toImportedRecord } from '@/lib/backup/importedItems';
 import {
   compareUpdateTimes,

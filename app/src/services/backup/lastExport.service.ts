@@ -12,7 +12,7 @@ const REMINDER_DAY_COUNT = 30;
 /** When a backup was last handed to the share sheet, with the UTC offset of that moment. */
 const LAST_EXPORT_ENTRY = defineValueEntry('lastExportedAt', timestampSchema);
 
-export interface ExportStatus {
+interface ExportStatus {
   lastExportDate: LocalDate | null;
   isReminderDue: boolean;
 }

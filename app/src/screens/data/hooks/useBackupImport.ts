@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/contexts/useConfirm';
 import { useServices } from '@/contexts/useServices';
 import { useCountLabels } from '@/hooks/useCountLabels';
+import { useFinalConfirm } from '@/hooks/useFinalConfirm';
 import { applyBackup, type ImportCounts, type ImportMode } from '@/services/backup/backupImport.service';
 import type { BackupPreview } from '@/services/backup/backupPreview';
 import { stageBackup, type StagedBackup } from '@/services/backup/backupStaging.service';
@@ -21,6 +22,7 @@ export function useBackupImport(uri: string): BackupImportState {
   const { t } = useTranslation();
   const services = useServices();
   const requestConfirmation = useConfirm();
+  const requestFinalConfirmation = useFinalConfirm();
   const getCountLabels = useCountLabels();
   const [mode, setMode] = useState<ImportMode>('merge');
   const flow = useImportFlow<StagedBackup>({
@@ -49,11 +51,10 @@ export function useBackupImport(uri: string): BackupImportState {
       isDestructive: true,
     });
     if (!isConfirmedOnce) return false;
-    return requestConfirmation({
+    return requestFinalConfirmation({
       title: t('backup.import.replaceFinalTitle'),
       description: t('backup.import.replaceFinalDescription'),
       confirmLabel: t('backup.import.replaceFinalAction'),
-      isDestructive: true,
     });
   }
 

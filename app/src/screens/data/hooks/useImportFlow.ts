@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { TaskOptions, TransferFailure, TransferResult } from '@/types/transfer.types';
 
-export type ImportStep<Preview> =
+type ImportStep<Preview> =
   | { name: 'reading' | 'writing'; progress: number }
   | { name: 'preview'; preview: Preview }
   | { name: 'failed'; failure: TransferFailure };

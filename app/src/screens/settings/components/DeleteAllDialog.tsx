@@ -40,8 +40,8 @@ export function DeleteAllDialog({ onExport, onDelete, onClose }: DeleteAllDialog
       description={paragraphs.filter(Boolean).join('\n\n')}
       onClose={onClose}
     >
+      <Button label={t('backup.deleteAll.exportFirst')} onPress={onExport} />
       <Button variant="danger" label={t('common.delete')} isDisabled={!summary} onPress={onDelete} />
-      <Button variant="tertiary" label={t('backup.deleteAll.exportFirst')} onPress={onExport} />
       <Button variant="tertiary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { useConfirm } from '@/contexts/useConfirm';
 import { useServices } from '@/contexts/useServices';
+import { useFinalConfirm } from '@/hooks/useFinalConfirm';
 import { useShowToast } from '@/hooks/useShowToast';
 import { runCatching } from '@/lib/result';
 import { deleteAllData } from '@/services/backup/reset.service';
@@ -16,7 +16,7 @@ export function DeleteAllRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
-  const requestConfirmation = useConfirm();
+  const requestFinalConfirmation = useFinalConfirm();
   const showToast = useShowToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -27,11 +27,10 @@ export function DeleteAllRow(): ReactNode {
 
   async function confirmDeletion(): Promise<void> {
     setIsDialogOpen(false);
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestFinalConfirmation({
       title: t('backup.deleteAll.finalTitle'),
       description: t('backup.deleteAll.finalDescription'),
       confirmLabel: t('backup.deleteAll.finalAction'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     const { ok } = runCatching(() => deleteAllData(services));
