@@ -50,6 +50,11 @@ export function SliderField({ range, ...fieldProps }: TextFieldProps & { range: 
       <NumberField {...fieldProps} />
       <Slider
         accessibilityLabel={t('common.slider', { label: fieldProps.label })}
+        // The native accessibility value holds integers only.
+        aria-valuemin={Math.round(range.min)}
+        aria-valuemax={Math.round(range.max)}
+        aria-valuenow={Math.round(sliderValue)}
+        aria-valuetext={t('units.amount', { value: fieldProps.value, unit: fieldProps.unit })}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}
