@@ -57,7 +57,7 @@ export function buildBackup({ settings, ...overrides } = {}) {
 }
 
 /** Stores each `<name>Base64` field of `item` as a file, and names the file in `<name>Uri`. */
-async function storeImages(services, item) {
+export async function storeImages(services, item) {
   const storedItem = { ...item };
   for (const field of Object.keys(item).filter((key) => key.endsWith('Base64'))) {
     storedItem[field.replace('Base64', 'Uri')] = await createImage(
