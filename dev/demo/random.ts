@@ -7,11 +7,11 @@ export interface Random {
   drawItem<Item>(items: readonly Item[]): Item;
 }
 
-const SEED = 20_270_113;
+const DEFAULT_SEED = 20_270_113;
 
-/** Every instance yields the same sequence. */
-export function createRandom(): Random {
-  const generator = xoroshiro128plus(SEED);
+/** Instances with the same `seed` yield the same sequence. */
+export function createRandom(seed: number = DEFAULT_SEED): Random {
+  const generator = xoroshiro128plus(seed);
   const drawInteger = (min: number, max: number): number => unsafeUniformIntDistribution(min, max, generator);
   return {
     drawInteger,

@@ -23,8 +23,12 @@ export function getCalendarDay(page: Page, monthAndDay: string): Locator {
   return getRow(page, `\\w+, ${monthAndDay}`);
 }
 
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name, exact: true });
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click();
+  return getTab(page, name).click();
 }
 
 export function confirmDialog(page: Page, buttonName: string): Promise<void> {
