@@ -33,8 +33,8 @@ export function createMaxLengthRule(max: number): z.core.$ZodCheck<string> {
 
 export const CAFFEINE_MG_RANGE: NumberRange = { min: 0, max: 1000 };
 export const SUGAR_G_RANGE: NumberRange = { min: 0, max: 200 };
-export const SIZE_ML_RANGE: NumberRange = { min: 1, max: 2000 };
-export const PRICE_MINOR_RANGE: NumberRange = { min: 0, max: 999_999 };
+const SIZE_ML_RANGE: NumberRange = { min: 1, max: 2000 };
+const PRICE_MINOR_RANGE: NumberRange = { min: 0, max: 999_999 };
 
 const requiredTextRule = createRule<string>((text) => text !== '', { rule: 'required' });
 

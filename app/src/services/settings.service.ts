@@ -10,7 +10,7 @@ import type { Store } from './store/store';
 export const CHANGED_SETTINGS_ENTRY = defineFieldsEntry('settings', settingsSchema.shape);
 
 /** The region's currency at first start. It stays the default when the region changes later. */
-export const INITIAL_CURRENCY_ENTRY = defineValueEntry('initialCurrency', currencySchema);
+const INITIAL_CURRENCY_ENTRY = defineValueEntry('initialCurrency', currencySchema);
 
 function getRegionCurrency(system: SystemSettings): string {
   return currencySchema.safeParse(system.currencyCode).data ?? 'USD';
