@@ -16,7 +16,10 @@ interface HeaderProps {
 export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Surface className="rounded-t-none p-0" style={{ paddingTop: Math.max(insets.top, 10) }}>
+    <Surface
+      className="rounded-t-none border-b border-separator p-0"
+      style={{ paddingTop: Math.max(insets.top, 10) }}
+    >
       <View className="min-h-15 w-full max-w-content flex-row items-center gap-3 self-center px-4 pt-1 pb-3">
         {leading}
         <DenseText role="heading" size={leading ? 'xl' : '3xl'} className="flex-1 font-bold">

@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View className="-mt-3" style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
-      <View className="absolute inset-x-0 top-3 bottom-0 rounded-t-3xl bg-surface" />
+      <View className="absolute inset-x-0 top-3 bottom-0 rounded-t-3xl border-t border-separator bg-surface" />
       <View className="w-full max-w-content flex-row gap-1 self-center pr-4 pl-1">
         <View role="tablist" className="mt-3 flex-1 flex-row">
           {TABS.map(({ routeName, icon, titleKey }) => {
