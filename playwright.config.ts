@@ -24,5 +24,9 @@ export default defineConfig({
   },
   webServer: previewUrl
     ? undefined
-    : { command: `npx sirv dev/dist --quiet --host 127.0.0.1 --port ${STATIC_SERVER_PORT}`, url: baseURL },
+    : {
+        command: `npx sirv dev/dist --quiet --host 127.0.0.1 --port ${STATIC_SERVER_PORT}`,
+        cwd: __dirname,
+        url: baseURL,
+      },
 });
