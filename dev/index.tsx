@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 
 import { installBackHandler } from './browser/backHandler';
+import { installScreenReader } from './browser/screenReader';
 import { applyControls } from './controls';
 import { openDisk } from './disk/disk';
 import { PreviewPage } from './panel/PreviewPage';
@@ -23,6 +24,9 @@ async function mountApp(): Promise<void> {
   // The control panel is another document, so its changes arrive as storage events.
   window.addEventListener('storage', () => applyControls(disk));
   installBackHandler();
+  installScreenReader();
+  // A page needs a main landmark, which a phone app does not have.
+  document.getElementById('root')?.setAttribute('role', 'main');
   window.previewTestApi = createTestApi(disk);
 
   const device = createPreviewDevice(disk);

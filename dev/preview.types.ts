@@ -45,6 +45,7 @@ export interface TestApi {
   setControls(changes: Partial<Controls>): void;
   setAppState(state: 'active' | 'background'): void;
   getCallCount(call: CountedCall): number;
+  listSpokenTexts(): string[];
   flushWrites(): Promise<void>;
   readStorage(): Record<string, string>;
   readRecords(): CoffeeRecord[];

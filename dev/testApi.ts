@@ -5,6 +5,7 @@ import { getKeyPrefix, readManifest } from '@/services/store/manifest';
 import { Store } from '@/services/store/store';
 
 import { setAppState } from './browser/appState';
+import { listSpokenTexts } from './browser/screenReader';
 import { applyControls, updateControls } from './controls';
 import type { Disk } from './disk/disk';
 import type { TestApi } from './preview.types';
@@ -26,6 +27,7 @@ export function createTestApi(disk: Disk): TestApi {
     },
     setAppState,
     getCallCount,
+    listSpokenTexts,
     flushWrites: () => database.flushWrites(),
     readStorage: () =>
       Object.fromEntries(storage.getAllKeys().map((key) => [key, storage.getString(key) ?? ''])),

@@ -91,6 +91,11 @@ export class AppDriver {
     return this.callTestApi('getCallCount', call);
   }
 
+  /** Resolves to the announcements, and the texts that got a screen reader's focus, since the last start. */
+  listSpokenTexts(): Promise<string[]> {
+    return this.callTestApi('listSpokenTexts');
+  }
+
   /** Resolves to every key of the key-value storage with its text. */
   readStorage(): Promise<Record<string, string>> {
     return this.callTestApi('readStorage');

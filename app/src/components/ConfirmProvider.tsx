@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ConfirmContext, type ConfirmOptions } from '@/contexts/useConfirm';
 
@@ -27,9 +27,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      <View collapsable={false} aria-hidden={request !== null} className="flex-1">
-        {children}
-      </View>
+      {children}
       {request && (
         <Dialog
           key={request.title}

@@ -24,7 +24,7 @@ export function CrashFallback({ device, error, onRetry }: CrashFallbackProps): R
 
   return (
     <View className="flex-1 items-center justify-center gap-3 bg-background p-6">
-      <Text role="heading" variant="heading" className="text-center">
+      <Text role="heading" aria-level={1} variant="heading" className="text-center">
         {t('common.crash.title')}
       </Text>
       <Text tone="muted" className="text-center">

@@ -1,7 +1,15 @@
 import { Dialog as HeroDialog } from 'heroui-native/dialog';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  ScrollView,
+  type Text,
+  useWindowDimensions,
+} from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useDialogRegistration } from '@/contexts/useDialogRegistration';
 
 const FADE_ANIMATION = { entering: FadeIn.duration(200), exiting: FadeOut.duration(100) };
 
@@ -17,6 +25,13 @@ interface DialogProps {
 /** A modal dialog that is open while it is mounted. Its children render outside the navigation tree. */
 export function Dialog({ title, description, onClose, children }: DialogProps): ReactNode {
   const { height } = useWindowDimensions();
+  const titleRef = useRef<Text>(null);
+  useDialogRegistration();
+
+  function focusTitle(): void {
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
     <HeroDialog isOpen onOpenChange={() => onClose()} className="absolute">
       <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
@@ -34,7 +49,9 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
             >
-              <HeroDialog.Title className="font-bold">{title}</HeroDialog.Title>
+              <HeroDialog.Title ref={titleRef} aria-level={1} onLayout={focusTitle} className="font-bold">
+                {title}
+              </HeroDialog.Title>
               <HeroDialog.Description className="mb-3">{description}</HeroDialog.Description>
               {children}
             </ScrollView>

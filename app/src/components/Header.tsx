@@ -22,7 +22,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
     >
       <View className="min-h-15 w-full max-w-content flex-row items-center gap-3 self-center px-4 pt-1 pb-3">
         {leading}
-        <DenseText role="heading" size={leading ? 'xl' : '3xl'} className="flex-1 font-bold">
+        <DenseText role="heading" aria-level={1} size={leading ? 'xl' : '3xl'} className="flex-1 font-bold">
           {title}
         </DenseText>
         {trailing}

@@ -1,7 +1,9 @@
 import { Surface } from 'heroui-native/surface';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,7 +16,7 @@ interface NoticeProps {
 
 /** A warning that stays on the screen and is announced when it appears. */
 export function Notice({ message, children }: NoticeProps): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <Surface className="gap-3">

@@ -1,7 +1,8 @@
 import { useToast } from 'heroui-native/toast';
-import { AccessibilityInfo } from 'react-native';
 
 import { type ToastAction, ToastCard } from '@/components/ToastCard';
+
+import { announceMessage } from './useAnnouncement';
 
 /** Also the length of the Undo window. */
 const TOAST_DURATION_MS = 5000;
@@ -18,7 +19,7 @@ export function useShowToast(): (options: ToastOptions) => void {
   const { toast } = useToast();
 
   return ({ message, isError = false, action, onHide }) => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
     toast.show({
       duration: TOAST_DURATION_MS,
       onHide,

@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIssueMessage } from '@/hooks/useIssueMessage';
 import type { ValidationIssue } from '@/types/validation.types';
 
@@ -16,10 +17,7 @@ interface FieldFrameProps {
 export function FieldFrame({ label, issue, children }: FieldFrameProps): ReactNode {
   const getIssueMessage = useIssueMessage();
   const errorMessage = issue && getIssueMessage(issue);
-
-  useEffect(() => {
-    if (errorMessage !== undefined) AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
-  }, [label, errorMessage]);
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   return (
     <View className="gap-1.5">

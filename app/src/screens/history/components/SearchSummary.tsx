@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { SearchTotals } from '@/services/historyScan.service';
 
@@ -12,17 +12,11 @@ import { SearchSpinner } from './SearchSpinner';
 /** The figures grow while the search runs, and are announced once they are final. */
 export function SearchSummary({ totals }: { totals: SearchTotals }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatSpend } = useFormatter();
   const found = t('history.found', { count: totals.cupCount });
   const spent = t('history.spent', { amount: formatSpend(totals.spend).join(' + ') });
-  const announcement = totals.isFinal ? `${found}, ${spent}` : null;
-
-  useEffect(() => {
-    if (announcement !== null && navigation.isFocused()) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement, navigation]);
+  const announcement = totals.isFinal ? `${found}, ${spent}` : undefined;
+  useAnnouncement(announcement);
 
   if (totals.cupCount === 0) return null;
   return (

@@ -9,6 +9,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/Button';
 import { DenseText } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { capitalizeFirstLetter } from '@/lib/formatter';
 
@@ -21,6 +22,8 @@ export function MonthCalendar(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { range, isCurrentMonth, shiftMonth, showCurrentMonth } = useCalendarMonth();
+  const title = capitalizeFirstLetter(formatDate(range.startDate, 'monthWithYear'));
+  useAnnouncement(title, { isSilentOnMount: true });
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
@@ -33,8 +36,8 @@ export function MonthCalendar(): ReactNode {
   return (
     <Surface className="px-2 pt-1.5 pb-2">
       <View className="flex-row items-center pl-3">
-        <DenseText role="heading" aria-level={2} aria-live="polite" className="flex-1 font-bold">
-          {capitalizeFirstLetter(formatDate(range.startDate, 'monthWithYear'))}
+        <DenseText role="heading" aria-level={2} className="flex-1 font-bold">
+          {title}
         </DenseText>
         {!isCurrentMonth && (
           <IconButton

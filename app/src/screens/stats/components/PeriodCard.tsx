@@ -11,6 +11,7 @@ import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { DenseText } from '@/components/Text';
 import { useToday } from '@/contexts/useSystem';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { capitalizeFirstLetter } from '@/lib/formatter';
 import type { LocalDate } from '@/types/time.types';
 
@@ -45,6 +46,8 @@ export function PeriodCard({ period, data }: { period: StatsPeriod; data: Period
   const { t } = useTranslation();
   const { formatPeriod } = useStatsFormatter();
   const chartMeasure = useChartMeasure(data.totals.spend);
+  const title = capitalizeFirstLetter(formatPeriod(period.range));
+  useAnnouncement(title, { isSilentOnMount: true });
 
   return (
     <Surface className="p-1.5">
@@ -55,8 +58,8 @@ export function PeriodCard({ period, data }: { period: StatsPeriod; data: Period
           label={t('stats.previousPeriod')}
           onPress={() => period.shiftByPeriods(-1)}
         />
-        <DenseText role="heading" aria-level={2} aria-live="polite" className="flex-1 text-center font-bold">
-          {capitalizeFirstLetter(formatPeriod(period.range))}
+        <DenseText role="heading" aria-level={2} className="flex-1 text-center font-bold">
+          {title}
         </DenseText>
         <IconButton
           icon={ChevronRight}
