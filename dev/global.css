@@ -37,6 +37,17 @@
   }
 }
 
+/* In Yoga a text can be narrower than its longest word, and an icon keeps its size. */
+@layer base {
+  [dir='auto'] {
+    min-width: 0;
+  }
+
+  svg {
+    flex-shrink: 0;
+  }
+}
+
 /* A phone stops scrolling when a drag starts. A browser decides at touch start, from this property. */
 [data-testid='drag-handle'] {
   touch-action: none;

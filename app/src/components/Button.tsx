@@ -3,6 +3,8 @@ import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
+
 import { Icon, type IconColor } from './Icon';
 
 const ICON_COLORS = {
@@ -22,7 +24,7 @@ interface ButtonProps {
   className?: string;
 }
 
-/** A pill button that grows with its label. */
+/** A pill button that grows with its label. Under large text the label takes the icon's width too. */
 export function Button({
   label,
   onPress,
@@ -31,14 +33,15 @@ export function Button({
   isDisabled,
   className,
 }: ButtonProps): ReactNode {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <HeroButton
       variant={variant}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      className={cn('h-auto min-h-12 px-5 py-2', className)}
+      className={cn('h-auto min-h-12 py-2', isSingleColumn ? 'px-3' : 'px-5', className)}
     >
-      {icon && <Icon icon={icon} color={ICON_COLORS[variant]} />}
+      {icon && !isSingleColumn && <Icon icon={icon} color={ICON_COLORS[variant]} />}
       <HeroButton.Label className="shrink text-center font-semibold">{label}</HeroButton.Label>
     </HeroButton>
   );

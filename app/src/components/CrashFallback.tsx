@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native';
 
 import { createI18n } from '@/i18n/createI18n';
 import { createFormatter } from '@/lib/formatter';
@@ -23,7 +23,10 @@ export function CrashFallback({ device, error, onRetry }: CrashFallbackProps): R
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (
-    <View className="flex-1 items-center justify-center gap-3 bg-background p-6">
+    <ScrollView
+      className="flex-1 bg-background"
+      contentContainerClassName="w-full max-w-content grow items-center justify-center gap-3 self-center px-6 py-16"
+    >
       <Text role="heading" aria-level={1} variant="heading" className="text-center">
         {t('common.crash.title')}
       </Text>
@@ -35,12 +38,12 @@ export function CrashFallback({ device, error, onRetry }: CrashFallbackProps): R
       <Pressable
         role="button"
         onPress={() => onRetry()}
-        className="mt-3 min-h-12 justify-center rounded-3xl bg-foreground px-6 active:opacity-60"
+        className="mt-3 min-h-12 justify-center rounded-3xl bg-foreground px-6 py-2 active:opacity-60"
       >
-        <Text variant="strong" tone="background">
+        <Text variant="strong" tone="background" className="text-center">
           {t('common.crash.retry')}
         </Text>
       </Pressable>
-    </View>
+    </ScrollView>
   );
 }

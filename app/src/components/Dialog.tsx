@@ -1,4 +1,5 @@
 import { Dialog as HeroDialog } from 'heroui-native/dialog';
+import { cn } from 'heroui-native/utils';
 import { type ReactNode, useRef } from 'react';
 import {
   AccessibilityInfo,
@@ -10,6 +11,7 @@ import {
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useDialogRegistration } from '@/contexts/useDialogRegistration';
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 
 const FADE_ANIMATION = { entering: FadeIn.duration(200), exiting: FadeOut.duration(100) };
 
@@ -25,6 +27,7 @@ interface DialogProps {
 /** A modal dialog that is open while it is mounted. Its children render outside the navigation tree. */
 export function Dialog({ title, description, onClose, children }: DialogProps): ReactNode {
   const { height } = useWindowDimensions();
+  const isSingleColumn = useIsSingleColumn();
   const titleRef = useRef<Text>(null);
   useDialogRegistration();
 
@@ -34,7 +37,7 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
 
   return (
     <HeroDialog isOpen onOpenChange={() => onClose()} className="absolute">
-      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal className={cn(isSingleColumn && 'p-2')}>
         <HeroDialog.Overlay accessible={false} tabIndex={-1} />
         <KeyboardAvoidingView behavior="padding">
           <HeroDialog.Content
@@ -45,11 +48,16 @@ export function Dialog({ title, description, onClose, children }: DialogProps): 
           >
             <ScrollView
               style={{ maxHeight: height * 0.8 }}
-              contentContainerClassName="gap-2 p-5"
+              contentContainerClassName={cn('gap-2', isSingleColumn ? 'px-3.5 py-4' : 'p-5')}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
             >
-              <HeroDialog.Title ref={titleRef} aria-level={1} onLayout={focusTitle} className="font-bold">
+              <HeroDialog.Title
+                ref={titleRef}
+                aria-level={1}
+                onLayout={focusTitle}
+                className={cn('font-bold', isSingleColumn && 'text-base')}
+              >
                 {title}
               </HeroDialog.Title>
               <HeroDialog.Description className="mb-3">{description}</HeroDialog.Description>

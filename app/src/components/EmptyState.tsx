@@ -1,7 +1,9 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GENERIC_CUP_ASSET } from '@/assets/stickers';
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 
 import { LocalImage } from './LocalImage';
 import { Text } from './Text';
@@ -20,14 +22,15 @@ export function EmptyState({
   stickerAsset = GENERIC_CUP_ASSET,
   children,
 }: EmptyStateProps): ReactNode {
+  const isSingleColumn = useIsSingleColumn();
   return (
-    <View className="items-center gap-4 px-4 py-8">
+    <View className={cn('items-center gap-4 py-8', isSingleColumn ? 'px-1' : 'px-4')}>
       <LocalImage
         source={stickerAsset}
         style={{ width: 104, height: 104, transform: [{ rotate: '-6deg' }] }}
       />
       <View className="max-w-full gap-1">
-        <Text variant="heading" className="text-center">
+        <Text variant={isSingleColumn ? 'strong' : 'heading'} className="text-center">
           {title}
         </Text>
         <Text tone="muted" className="text-center">

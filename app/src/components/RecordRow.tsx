@@ -10,22 +10,21 @@ import { usePreset } from '@/hooks/usePresets';
 import { getConsumedDateTime, getTimePart } from '@/lib/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
+import { DetailLine } from './DetailLine';
 import { LocalImage } from './LocalImage';
 import { PresetSticker } from './PresetSticker';
 import { Text } from './Text';
 
-const THUMBNAIL_SIZE = 52;
-
-function RecordThumbnail({ record }: { record: CoffeeRecord }): ReactNode {
+function RecordThumbnail({ record, size }: { record: CoffeeRecord; size: number }): ReactNode {
   const preset = usePreset(record.presetId);
   const photoName = record.decoratedPhotoUri ?? record.photoUri;
-  if (photoName === null) return <PresetSticker preset={preset} size={THUMBNAIL_SIZE} />;
+  if (photoName === null) return <PresetSticker preset={preset} size={size} />;
   return (
     <LocalImage
       source={photoName}
       recyclingKey={photoName}
       enforceEarlyResizing
-      style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: 14 }}
+      style={{ width: size, height: size, borderRadius: size / 4 }}
     />
   );
 }
@@ -62,12 +61,10 @@ export function RecordRow({ record, ...pressableProps }: RecordRowProps): ReactN
       className="flex-row items-center gap-3 rounded-3xl border border-border bg-background py-3 pr-4 pl-3 active:bg-surface"
       {...pressableProps}
     >
-      <RecordThumbnail record={record} />
+      <RecordThumbnail record={record} size={isSingleColumn ? 32 : 52} />
       <View className="flex-1">
         <Text variant="strong">{record.drinkName}</Text>
-        <Text variant="detail" tone="muted">
-          {details.join(' · ')}
-        </Text>
+        <DetailLine>{details.join(' · ')}</DetailLine>
         {isSingleColumn && <Text variant="label">{caffeine}</Text>}
         {record.notes !== '' && (
           <Text variant="detail" tone="muted" numberOfLines={1} className="italic">

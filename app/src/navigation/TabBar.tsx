@@ -9,6 +9,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { DenseText } from '@/components/Text';
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 
 const TABS = [
   { routeName: 'Home', icon: CalendarDays, titleKey: 'home.title' },
@@ -19,6 +20,7 @@ const TABS = [
 /** The slab starts below the bar's top edge, so the raised button stays inside the bar's touch area. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const minWidthClass = useIsSingleColumn() ? 'min-w-11' : 'min-w-16';
   const activeRouteName = state.routeNames[state.index];
 
   return (
@@ -35,10 +37,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 role="tab"
                 aria-selected={isActive}
                 onPress={() => navigation.navigate(routeName)}
-                className="min-w-16 grow items-center gap-0.5 pt-2.5 active:opacity-60"
+                className={`${minWidthClass} grow items-center gap-0.5 pt-2.5 active:opacity-60`}
               >
                 <Icon icon={icon} color={tone} size={28} strokeWidth={isActive ? 2.25 : 1.75} />
-                <DenseText size="xs" tone={tone} className="min-w-16 text-center font-medium">
+                <DenseText size="xs" tone={tone} className={`${minWidthClass} text-center font-medium`}>
                   {t(titleKey)}
                 </DenseText>
               </Pressable>

@@ -5,6 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
+
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { BARE_INPUT_CLASSES, getFieldBoxClasses } from './fieldClasses';
@@ -17,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -24,7 +27,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       <Icon icon={Search} color="muted" />
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={isSingleColumn ? t('history.searchShort') : label}
         variant="secondary"
         value={value}
         onChangeText={onChangeText}

@@ -1,7 +1,10 @@
 import { ListGroup } from 'heroui-native/list-group';
+import { cn } from 'heroui-native/utils';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 
 import { Icon } from '../Icon';
 import { RowLabel } from './RowLabel';
@@ -21,12 +24,13 @@ interface OptionRowProps {
 }
 
 export function OptionRow({ label, description, isSelected, onPress }: OptionRowProps): ReactNode {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <ListGroup.Item
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-13 py-3 active:bg-surface-secondary"
+      className={cn('min-h-13 py-3 active:bg-surface-secondary', isSingleColumn && 'gap-0 pr-2')}
     >
       <RowLabel label={label} description={description} />
       <View className="w-5">{isSelected && <Icon icon={Check} color="accent" strokeWidth={2.5} />}</View>

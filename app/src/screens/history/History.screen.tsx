@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 
 import { SearchField } from '@/components/form/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { MainLayout } from '@/layouts/Main.layout';
 
 import { EmptyHistory } from './components/EmptyHistory';
@@ -15,7 +14,6 @@ import { useHistory } from './hooks/useHistory';
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, filter, items, isListComplete, totals, setQuery, setView, loadNextPage } = useHistory();
-  const searchLabel = t(useIsSingleColumn() ? 'history.searchShort' : 'history.search');
   const viewOptions = [
     { value: 'cups', label: t('common.cups') },
     { value: 'photos', label: t('history.photos') },
@@ -24,7 +22,7 @@ export function HistoryScreen(): ReactNode {
   return (
     <MainLayout title={t('history.title')} isScrollable={false}>
       <View className="gap-2 px-4 pt-3 pb-1">
-        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+        <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
         <SegmentedControl options={viewOptions} value={filter.view} onChange={setView} />
         {totals !== null && <SearchSummary totals={totals} />}
       </View>

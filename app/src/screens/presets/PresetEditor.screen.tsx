@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { AmountFields } from '@/components/form/AmountFields';
-import { TextField } from '@/components/form/TextField';
+import { DrinkNameField } from '@/components/form/DrinkNameField';
 import { HeaderButton } from '@/components/HeaderButton';
 import { Text } from '@/components/Text';
 import { MainLayout } from '@/layouts/Main.layout';
@@ -32,8 +32,7 @@ export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>):
       scrollViewRef={scrollViewRef}
     >
       <View onLayout={handleTopSectionLayout} className="gap-3">
-        <TextField
-          label={t('record.drinkName')}
+        <DrinkNameField
           placeholder={t('presets.namePlaceholder')}
           value={draft.name}
           issue={issues.name}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountFields } from '@/components/form/AmountFields';
+import { DrinkNameField } from '@/components/form/DrinkNameField';
 import { TextField } from '@/components/form/TextField';
 import { HeaderButton } from '@/components/HeaderButton';
 import { MainLayout } from '@/layouts/Main.layout';
@@ -31,8 +32,7 @@ export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
       scrollViewRef={scrollViewRef}
     >
       <PresetChips selectedPresetId={draft.presetId} onSelect={form.applyPreset} />
-      <TextField
-        label={t('record.drinkName')}
+      <DrinkNameField
         placeholder={t('record.drinkNamePlaceholder')}
         value={draft.drinkName}
         issue={issues.drinkName}

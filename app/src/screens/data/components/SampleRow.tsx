@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DetailLine } from '@/components/DetailLine';
 import { PresetSticker } from '@/components/PresetSticker';
 import { Text } from '@/components/Text';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
@@ -35,9 +36,7 @@ export function SampleRow({ record }: { record: CoffeeRecord }): ReactNode {
       <View className="flex-1">
         <Text variant="strong">{record.drinkName}</Text>
         {lines.map((line) => (
-          <Text key={line} variant="detail" tone="muted">
-            {line}
-          </Text>
+          <DetailLine key={line}>{line}</DetailLine>
         ))}
         {record.notes !== '' && (
           <Text variant="detail" tone="muted" className="italic">

@@ -7,14 +7,14 @@ import { DenseText } from '@/components/Text';
 import type { RecordAction } from '../hooks/useRecordActions';
 
 /** Includes the gap to the left of the button. */
-export const SWIPE_ACTION_WIDTH = 84;
+export const SWIPE_ACTION_WIDTH = 88;
 
 export function SwipeAction({ action, onPress }: { action: RecordAction; onPress: () => void }): ReactNode {
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="ml-2 flex-1 items-center justify-center gap-1 rounded-3xl bg-surface px-0.5 active:opacity-60"
+      className="ml-1.5 flex-1 items-center justify-center gap-1 rounded-3xl bg-surface active:opacity-60"
     >
       <Icon icon={action.icon} color={action.tone} />
       <DenseText size="xs" tone={action.tone} className="text-center font-medium">

@@ -17,7 +17,7 @@ interface MoveButtonsProps {
 export function MoveButtons({ name, index, presetCount, onMove }: MoveButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-1.5 p-1.5">
+    <View className="flex-row gap-1 py-1.5 pr-1">
       <IconButton
         icon={ArrowUp}
         label={t('presets.moveUp', { name })}

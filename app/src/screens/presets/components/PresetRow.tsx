@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { DetailLine } from '@/components/DetailLine';
 import { PresetSticker } from '@/components/PresetSticker';
 import { Text } from '@/components/Text';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
@@ -47,15 +48,13 @@ export function PresetRow({ preset, name, children }: PresetRowProps): ReactNode
         )}
       >
         <View className={isHidden ? 'opacity-40' : undefined}>
-          <PresetSticker preset={preset} size={48} />
+          <PresetSticker preset={preset} size={isSingleColumn ? 32 : 48} />
         </View>
         <View className="flex-1">
           <Text variant="strong" tone={isHidden ? 'muted' : 'foreground'}>
             {name}
           </Text>
-          <Text variant="detail" tone="muted">
-            {details.join(isSingleColumn ? '\n' : ' · ')}
-          </Text>
+          <DetailLine>{details.join(' · ')}</DetailLine>
         </View>
       </Pressable>
       <View className="flex-row items-center justify-end p-1">{children}</View>

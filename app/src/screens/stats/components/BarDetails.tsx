@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { DetailLine } from '@/components/DetailLine';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -54,9 +55,7 @@ export function BarDetails({ bar, measure, onPress }: BarDetailsProps): ReactNod
             {bar.valueText}
           </Text>
         </View>
-        <Text variant="footnote" tone="muted">
-          {totalsText}
-        </Text>
+        <DetailLine variant="footnote">{totalsText}</DetailLine>
       </View>
       <Icon icon={ChevronRight} color="muted" size={18} />
     </Pressable>

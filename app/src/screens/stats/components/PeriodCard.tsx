@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { DenseText } from '@/components/Text';
 import { useToday } from '@/contexts/useSystem';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { capitalizeFirstLetter } from '@/lib/formatter';
 import type { LocalDate } from '@/types/time.types';
 
@@ -45,6 +46,7 @@ function EmptyPeriod({ anchorDate }: { anchorDate: LocalDate }): ReactNode {
 export function PeriodCard({ period, data }: { period: StatsPeriod; data: PeriodData }): ReactNode {
   const { t } = useTranslation();
   const { formatPeriod } = useStatsFormatter();
+  const isSingleColumn = useIsSingleColumn();
   const chartMeasure = useChartMeasure(data.totals.spend);
   const title = capitalizeFirstLetter(formatPeriod(period.range));
   useAnnouncement(title, { isSilentOnMount: true });
@@ -58,7 +60,12 @@ export function PeriodCard({ period, data }: { period: StatsPeriod; data: Period
           label={t('stats.previousPeriod')}
           onPress={() => period.shiftByPeriods(-1)}
         />
-        <DenseText role="heading" aria-level={2} className="flex-1 text-center font-bold">
+        <DenseText
+          role="heading"
+          aria-level={2}
+          size={isSingleColumn ? 'sm' : 'base'}
+          className="flex-1 text-center font-bold"
+        >
           {title}
         </DenseText>
         <IconButton
