@@ -24,7 +24,7 @@ function createPhoneProject(platform) {
     testMatch: [`<rootDir>/test/native/**/*.test?(.${platform}).ts?(x)`],
     testPathIgnorePatterns: ['<rootDir>/test/native/prebuild/'],
     moduleNameMapper,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/test/native/support/resolver.js',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/native/support/setupHermes.ts',

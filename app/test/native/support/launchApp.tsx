@@ -1,4 +1,4 @@
-import { renderAsync, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 import { files } from '../../../device/fileSystem.device';
@@ -29,4 +29,11 @@ export function resetPhone() {
 export async function launchApp() {
   await renderAsync(<Root />);
   return userEvent.setup();
+}
+
+/** Presses the controls with the accessible `names` in order, each as soon as it is enabled. */
+export async function pressControls(...names) {
+  for (const name of names) {
+    await userEvent.press(await screen.findByRole(/^(button|radio|tab)$/, { name, disabled: false }));
+  }
 }
