@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/Button';
@@ -14,7 +14,7 @@ interface MainLayoutProps {
   /** `tab` has no back button, `stack` has a chevron and `editor` has a cross. */
   kind?: 'tab' | 'stack' | 'editor';
   headerAction?: ReactNode;
-  /** Stays below the content, above the home indicator and the keyboard. */
+  /** Stays below the content, above the home indicator. */
   footer?: ReactNode;
   /** When false the children fill the screen without padding, and add the bottom inset themselves. */
   isScrollable?: boolean;
@@ -35,6 +35,9 @@ export function MainLayout({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const contentInset = kind === 'tab' || footer ? 0 : insets.bottom;
+  // Android scrolls to the focused field when a scroll view shrinks. iOS does so when it adjusts its insets.
+  const usesKeyboardInsets = kind !== 'tab' && isScrollable && Platform.OS === 'ios';
+  const usesKeyboardPadding = kind !== 'tab' && !usesKeyboardInsets;
   const backButton = kind !== 'tab' && (
     <IconButton
       icon={kind === 'editor' ? X : ChevronLeft}
@@ -44,10 +47,16 @@ export function MainLayout({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={kind !== 'tab'} className="flex-1 bg-background">
+    <KeyboardAvoidingView behavior="padding" enabled={usesKeyboardPadding} className="flex-1 bg-background">
       <Header title={title} leading={backButton} trailing={headerAction} />
       {isScrollable ? (
-        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" className="flex-1">
+        <ScrollView
+          ref={scrollViewRef}
+          automaticallyAdjustKeyboardInsets={usesKeyboardInsets}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+        >
           <View
             className="w-full max-w-content gap-3 self-center px-4 pt-3"
             style={{ paddingBottom: contentInset + 20 }}

@@ -2,10 +2,11 @@ import Slider from '@react-native-community/slider';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { useLocale } from '@/contexts/useLocale';
 import { parseDecimal, toDecimalText } from '@/lib/decimal';
+import { clampNumber } from '@/lib/geometry';
 import { roundToTenth } from '@/lib/rounding';
 
 import { NumberField, type TextFieldProps } from './TextField';
@@ -25,7 +26,7 @@ export function SliderField({ range, ...fieldProps }: TextFieldProps & { range: 
   const isSlidingRef = useRef(false);
 
   const parsed = parseDecimal(fieldProps.value, inputFormat);
-  const sliderValue = parsed.ok ? Math.min(Math.max(parsed.value, range.min), range.max) : range.min;
+  const sliderValue = parsed.ok ? clampNumber(parsed.value, range.min, range.max) : range.min;
 
   function writeValue(value: number): void {
     fieldProps.onChangeText(toDecimalText(roundToTenth(value), inputFormat));
@@ -45,29 +46,45 @@ export function SliderField({ range, ...fieldProps }: TextFieldProps & { range: 
     writeValue(value);
   }
 
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const delta = nativeEvent.actionName === 'increment' ? range.step : -range.step;
+    writeValue(clampNumber(sliderValue + delta, range.min, range.max));
+  }
+
   return (
     <View>
       <NumberField {...fieldProps} />
-      <Slider
-        accessibilityLabel={t('common.slider', { label: fieldProps.label })}
+      {/* The native slider ignores `aria-*` props and does not report a screen reader's step as a drag. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('common.slider', { label: fieldProps.label })}
         // The native accessibility value holds integers only.
         aria-valuemin={Math.round(range.min)}
         aria-valuemax={Math.round(range.max)}
         aria-valuenow={Math.round(sliderValue)}
         aria-valuetext={t('units.amount', { value: fieldProps.value, unit: fieldProps.unit })}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={range.step}
-        value={sliderValue}
-        onSlidingStart={handleSlidingStart}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleSlidingComplete}
-        minimumTrackTintColor={accentColor}
-        maximumTrackTintColor={trackColor}
-        thumbTintColor={accentColor}
-        tapToSeek
-        style={{ height: 44, marginHorizontal: 4, marginBottom: -8 }}
-      />
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={handleAccessibilityAction}
+        className="mx-1 -mb-2"
+      >
+        <View aria-hidden>
+          <Slider
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={range.step}
+            value={sliderValue}
+            onSlidingStart={handleSlidingStart}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+            minimumTrackTintColor={accentColor}
+            maximumTrackTintColor={trackColor}
+            thumbTintColor={accentColor}
+            tapToSeek
+            style={{ height: 44 }}
+          />
+        </View>
+      </View>
     </View>
   );
 }

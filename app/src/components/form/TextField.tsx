@@ -1,6 +1,7 @@
 import { Input } from 'heroui-native/input';
 import { cn } from 'heroui-native/utils';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
 
 import type { ValidationIssue } from '@/types/validation.types';
@@ -24,6 +25,7 @@ export interface TextFieldProps extends Pick<
 }
 
 export function TextField({ label, issue, unit, trailing, ...inputProps }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = issue !== undefined;
   const unitText = unit !== undefined && (
@@ -40,6 +42,10 @@ export function TextField({ label, issue, unit, trailing, ...inputProps }: TextF
           aria-invalid={isInvalid}
           variant="secondary"
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // A multiline input grows with its text, and on iOS the enclosing scroll view then follows the caret.
+          scrollEnabled={false}
+          // iOS shows this button above number pads only, which have no return key.
+          inputAccessoryViewButtonLabel={t('common.done')}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className={cn(
