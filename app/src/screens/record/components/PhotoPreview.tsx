@@ -17,14 +17,17 @@ export function PhotoPreview({ fileName, label }: { fileName: string; label: str
 
   const aspectRatio = size ? size.width / size.height : LOADING_ASPECT_RATIO;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      className="w-full self-center overflow-hidden rounded-2xl"
-      style={{ aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }}
-    >
-      {size && <LocalImage source={fileName} recyclingKey={fileName} style={{ flex: 1 }} />}
+    // Yoga applies `aspectRatio` before `maxWidth`, so the two cannot share a view.
+    <View className="w-full self-center" style={{ maxWidth: MAX_HEIGHT * aspectRatio }}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        className="overflow-hidden rounded-2xl"
+        style={{ aspectRatio }}
+      >
+        {size && <LocalImage source={fileName} recyclingKey={fileName} style={{ flex: 1 }} />}
+      </View>
     </View>
   );
 }
