@@ -49,6 +49,8 @@ export function RootStack(): ReactNode {
       />
       <Stack.Screen
         name="Decorator"
+        // The canvas reaches the screen's edge, where iOS's back swipe would take a sticker's drag.
+        options={{ gestureEnabled: false }}
         getComponent={() => require('@/screens/decorator/Decorator.screen').DecoratorScreen}
       />
       <Stack.Screen

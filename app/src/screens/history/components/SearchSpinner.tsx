@@ -5,5 +5,11 @@ import { ActivityIndicator } from 'react-native';
 
 export function SearchSpinner(): ReactNode {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('history.searching')} color={useThemeColor('accent')} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('history.searching')}
+      color={useThemeColor('accent')}
+    />
+  );
 }

@@ -30,7 +30,7 @@ export function ExtractionTile({ originalName, extraction }: ExtractionTileProps
       <View className={getTileClasses()}>
         <ActivityIndicator
           accessible
-          aria-label={t('presets.extraction.progress')}
+          accessibilityLabel={t('presets.extraction.progress')}
           size="large"
           color={accentColor}
         />
