@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import { type AddressInfo,isIPv6, Server as TcpServer } from 'node:net';
+import { type AddressInfo, isIPv6, Server as TcpServer } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
 

@@ -1,7 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 
-import { type RefusalCode,RefusalError, REFUSALS } from '../refusal';
+import { type RefusalCode, RefusalError, REFUSALS } from '../refusal';
 
 const QUEUE_RETRY_SECONDS = 5;
 

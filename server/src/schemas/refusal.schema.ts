@@ -1,6 +1,6 @@
-import { type RouteConfig,z } from '@hono/zod-openapi';
+import { type RouteConfig, z } from '@hono/zod-openapi';
 
-import { type RefusalCode,REFUSALS } from '../refusal';
+import { type RefusalCode, REFUSALS } from '../refusal';
 
 const refusalSchema = z
   .object({ code: z.enum(Object.keys(REFUSALS)), message: z.string() })
