@@ -29,14 +29,16 @@ export const backupHeaderSchema = z.object({
   records: z.array(z.never()),
 });
 
-export const backupRecordSchema = z.extend(recordSchema, {
-  presetId: z.optional(recordSchema.shape.presetId),
-  photoUri: imageFieldSchema,
-  decoratedPhotoUri: imageFieldSchema,
-  hasPhoto: z.optional(z.boolean()),
-  photoBase64: imageFieldSchema,
-  decoratedPhotoBase64: imageFieldSchema,
-});
+export const backupRecordSchema = z.compile(
+  z.extend(recordSchema, {
+    presetId: z.optional(recordSchema.shape.presetId),
+    photoUri: imageFieldSchema,
+    decoratedPhotoUri: imageFieldSchema,
+    hasPhoto: z.optional(z.boolean()),
+    photoBase64: imageFieldSchema,
+    decoratedPhotoBase64: imageFieldSchema,
+  }),
+);
 
 export const backupPresetSchema = z.extend(presetSchema, {
   priceMinor: z.optional(presetSchema.shape.priceMinor),

@@ -21,11 +21,14 @@ export interface DayRecords {
 
 const DAY_KEY_PREFIX = 'day/';
 
+/** Without a JIT, the uncompiled schema takes most of the time that reading a day costs. */
+const compiledRecordSchema = z.compile(recordSchema);
+
 /** The years that have had a record, ascending. It lets the history be iterated without listing every key. */
 export const YEAR_INDEX_ENTRY = defineValueEntry('years', z.array(z.string().check(z.regex(/^\d{4}$/))));
 
 export function getDayEntry(date: LocalDate): StoreEntry<readonly CoffeeRecord[]> {
-  return defineListEntry(DAY_KEY_PREFIX + date, recordSchema);
+  return defineListEntry(DAY_KEY_PREFIX + date, compiledRecordSchema);
 }
 
 /** Returns the date whose records `key` holds, or null for any other key. */
