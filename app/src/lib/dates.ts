@@ -1,13 +1,16 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { formatISO } from 'date-fns/formatISO';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { DateRange, LocalDate, PeriodUnit, Weekday } from '@/types/time.types';
+
+const DAY_NUMBERS = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
 
 /** The inverse of `parseISO`. Both use the engine's zone, so the zone and its clock changes cancel out. */
 function toLocalDate(date: Date): LocalDate {
@@ -22,8 +25,16 @@ export function countDays({ startDate, endDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
+/** Joins strings, because a `Date` for each day of a year is slow without a JIT. */
+function listMonthDates(month: Date): LocalDate[] {
+  const monthPrefix = toLocalDate(month).slice(0, 8);
+  return DAY_NUMBERS.slice(0, getDaysInMonth(month)).map((dayNumber) => monthPrefix + dayNumber);
+}
+
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toLocalDate);
+  return eachMonthOfInterval({ start: parseISO(startDate), end: parseISO(endDate) })
+    .flatMap(listMonthDates)
+    .filter((date) => date >= startDate && date <= endDate);
 }
 
 export function getWeekRange(date: LocalDate, weekStartsOn: Weekday): DateRange {

@@ -2,6 +2,7 @@ import { CAFFEINE_MG_RANGE, SUGAR_G_RANGE } from '@/schemas/fields.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord, DrinkValues } from '@/schemas/record.schema';
 
+import { groupByKey } from './grouping';
 import { scaleAmount } from './scaling';
 import { normalizeSearchText } from './searchText';
 
@@ -26,12 +27,9 @@ function groupByFrequency(
   records: readonly CoffeeRecord[],
   getKey: (record: CoffeeRecord) => string | number,
 ): RecordGroup[] {
-  const groups = new Map<string | number, RecordGroup>();
-  for (const record of [...records].reverse()) {
-    const key = getKey(record);
-    groups.set(key, [record, ...(groups.get(key) ?? [])]);
-  }
-  return [...groups.values()].sort((first, second) => second.length - first.length);
+  const groups = [...groupByKey([...records].reverse(), getKey).values()];
+  groups.forEach((group) => group.reverse());
+  return groups.sort((first, second) => second.length - first.length);
 }
 
 /** Lists the drinks of `records`, most logged first, and then the visible presets that are not among them. */

@@ -23,21 +23,22 @@ interface DayCellProps {
   today: LocalDate;
   cupCount: number;
   goalLevel: GoalLevel;
-  label: string;
-  hint: string | undefined;
+  /** The texts come from functions, so that a write formats only those of the cell that changed. */
+  getLabel: (date: LocalDate, cupCount: number) => string;
+  getHint: (goalLevel: GoalLevel) => string | undefined;
   onPress: (date: LocalDate) => void;
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
-  const { date, today, cupCount, goalLevel, label, hint, onPress } = props;
+  const { date, today, cupCount, goalLevel, getLabel, getHint, onPress } = props;
   const isToday = date === today;
   const dotSize = getDotSize(cupCount);
 
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      accessibilityHint={hint}
+      aria-label={getLabel(date, cupCount)}
+      accessibilityHint={getHint(goalLevel)}
       accessibilityState={{ selected: isToday }}
       onPress={() => onPress(date)}
       className={isToday ? `${CELL_CLASSES} bg-default` : CELL_CLASSES}

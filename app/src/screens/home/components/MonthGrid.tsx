@@ -9,7 +9,7 @@ import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getWeekRange, listDates, listMonthWeeks } from '@/lib/dates';
-import { getGoalLevel } from '@/lib/goal';
+import { getGoalLevel, type GoalLevel } from '@/lib/goal';
 import { sumRecords } from '@/lib/totals';
 import type { DateRange, LocalDate } from '@/types/time.types';
 
@@ -27,6 +27,14 @@ export function MonthGrid({ range }: { range: DateRange }): ReactNode {
     navigation.navigate('Day', { date });
   }
 
+  function getLabel(date: LocalDate, cupCount: number): string {
+    return `${formatDate(date, 'long')}, ${t('common.cupCount', { count: cupCount })}`;
+  }
+
+  function getHint(goalLevel: GoalLevel): string | undefined {
+    return goalLevel === 'under' ? undefined : t(`home.ring.${goalLevel}`);
+  }
+
   function renderCell(date: LocalDate | null, columnIndex: number): ReactNode {
     if (date === null) return <View key={columnIndex} className="flex-1" />;
     const { cupCount, caffeineMg } = sumRecords(recordsByDate.get(date) ?? []);
@@ -38,8 +46,8 @@ export function MonthGrid({ range }: { range: DateRange }): ReactNode {
         today={today}
         cupCount={cupCount}
         goalLevel={goalLevel}
-        label={`${formatDate(date, 'long')}, ${t('common.cupCount', { count: cupCount })}`}
-        hint={goalLevel === 'under' ? undefined : t(`home.ring.${goalLevel}`)}
+        getLabel={getLabel}
+        getHint={getHint}
         onPress={openDay}
       />
     );
