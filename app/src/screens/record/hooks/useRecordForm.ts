@@ -54,8 +54,11 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
     setDraft((currentDraft) => editDraftAmounts(currentDraft, edit, inputFormat));
   }
 
+  // Read outside `applyPreset`, which then keeps its identity, so that typing renders no preset chip.
+  const { currency } = draft;
+
   function applyPreset(preset: Preset): void {
-    const drink = readPresetDrink(services.store, preset, getPresetName(preset), draft.currency);
+    const drink = readPresetDrink(services.store, preset, getPresetName(preset), currency);
     editDraft(toDrinkDraft(drink, preset, inputFormat));
   }
 
