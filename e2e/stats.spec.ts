@@ -37,6 +37,15 @@ test('statistics follow a new cup at once', async ({ app, page }) => {
   await expect(getTile(page, 'Total sugar')).toHaveAccessibleName(/^Total sugar, 14.6 g,/);
 });
 
+test('statistics include a cup that was logged on another tab', async ({ app, page }) => {
+  await openStats(app, page, { records: [{}] });
+  await openTab(page, 'Home');
+  await getButton(page, /^Log Latte/).click();
+
+  await openTab(page, 'Stats');
+  await expect(getTile(page, 'Cups')).toHaveAccessibleName(/^Cups, 2,/);
+});
+
 test('a Sunday belongs to the week that ends on it when weeks start on Monday', async ({ app, page }) => {
   await openStats(app, page, { records: [{ localDate: '2027-01-10' }] });
   await expect(page.getByText('No records in this period')).toBeVisible();

@@ -1,3 +1,5 @@
+import { useNavigationState } from '@react-navigation/native';
+
 import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
 import { type PeriodSummary, summarizePeriod } from '@/lib/periodSummary';
@@ -11,6 +13,8 @@ export interface PeriodData extends PeriodSummary {
 
 export function usePeriodData(range: DateRange): PeriodData {
   const today = useToday();
-  const records = useDays(range).flatMap((day) => day.records);
+  // The tab stays mounted, and would read up to two years again for each cup logged on another tab.
+  const isTabSelected = useNavigationState(({ routeNames, index }) => routeNames[index] === 'Stats');
+  const records = useDays(range, { subscribed: isTabSelected }).flatMap((day) => day.records);
   return { ...summarizePeriod(records, range, today), records };
 }
