@@ -63,10 +63,10 @@ export function MetricButton({ onPress, ...props }: MetricContentProps & { onPre
       role="button"
       aria-label={getAccessibleName(props)}
       onPress={() => onPress()}
-      className="-my-0.75 min-h-11 flex-row items-center gap-2.5 active:opacity-60"
+      className="-my-0.75 -mr-2 min-h-11 flex-row items-center gap-2.5 active:opacity-60"
     >
       <MetricContent {...props} />
-      <View className="-mx-2">
+      <View className="-ml-2">
         <Icon icon={ChevronRight} color="muted" size={16} />
       </View>
     </Pressable>

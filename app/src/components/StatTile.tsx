@@ -29,6 +29,11 @@ interface StatTileProps {
   tone?: Tone;
 }
 
+/** A full-width character, such as ￥, counts as two. */
+function getDisplayLength(text: string): number {
+  return text.length + (text.match(/[\u3000-\uffef]/g)?.length ?? 0);
+}
+
 function ChangeBadge({ direction, text }: StatChange): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-0.5 rounded-xl bg-surface-secondary py-1 pr-2 pl-1.5">
@@ -50,7 +55,9 @@ export function StatTile({ title, values, footnotes = [], changes = [], tone }: 
   const isSingleColumn = useIsSingleColumn();
   const isNarrow = useEffectiveWidth() < 375;
   const maxLargeValueLength = isNarrow ? 8 : 10;
-  const valueVariant = values.some((value) => value.length > maxLargeValueLength) ? 'heading' : 'title';
+  const valueVariant = values.some((value) => getDisplayLength(value) > maxLargeValueLength)
+    ? 'heading'
+    : 'title';
   const changeTexts = changes.map(({ accessibleText }) => accessibleText);
 
   return (

@@ -30,7 +30,7 @@ export function ToastCard({ message, isError, action, isFirst, onDismiss }: Toas
     <View
       role="alert"
       style={{ marginTop: isFirst ? 'auto' : 8, pointerEvents: action ? 'auto' : 'none' }}
-      className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-end gap-x-3 self-center rounded-3xl bg-foreground py-1.5 pr-2 pl-5"
+      className="min-h-14 w-full max-w-152 flex-row flex-wrap content-center items-center justify-end gap-x-3 self-center rounded-3xl bg-foreground py-1.5 pr-2 pl-5"
     >
       {isError && <Icon icon={CircleAlert} color="background" />}
       <DenseText tone="background" className="grow basis-1/2 py-1.5">

@@ -41,7 +41,7 @@ export function ExtractionTile({ originalName, extraction }: ExtractionTileProps
           variant="tertiary"
           label={t('common.cancel')}
           onPress={extraction.cancelExtraction}
-          className="min-h-11 max-w-full"
+          className="min-h-11 max-w-full px-3"
         />
       </View>
     );
