@@ -1,4 +1,3 @@
-import type { Controls } from '../../../dev/preview.types';
 import { test as base } from '..';
 import { visitBackup, visitCsvAndDeletion, visitUnreadableData } from './data.scenarios';
 import { visitHistory, visitStats } from './insights.scenarios';
@@ -7,7 +6,7 @@ import { ScenarioDriver, type StateVisitor } from './scenarioDriver';
 import { visitPresets, visitSettings } from './settings.scenarios';
 
 type Scenario = (driver: ScenarioDriver) => Promise<void>;
-type RunScenario = (scenario: Scenario, visitor: StateVisitor, controls?: Partial<Controls>) => Promise<void>;
+type RunScenario = (scenario: Scenario, visitor: StateVisitor) => Promise<void>;
 
 /** Together these reach every screen and dialog. A state added here gets every check that uses them. */
 export const SCENARIOS = {
@@ -26,9 +25,8 @@ export const SCENARIOS = {
 
 /** `runScenario` runs in the language of the `locale` option. */
 export const test = base.extend<{ runScenario: RunScenario }>({
-  runScenario: async ({ app, page, locale }, runTest) => {
-    await runTest((scenario, visitor, controls) =>
-      scenario(new ScenarioDriver(app, page, locale ?? 'en-US', visitor, controls)),
-    );
+  runScenario: async ({ app, page, locale }, runTest, testInfo) => {
+    testInfo.slow();
+    await runTest((scenario, visitor) => scenario(new ScenarioDriver(app, page, locale ?? 'en-US', visitor)));
   },
 });

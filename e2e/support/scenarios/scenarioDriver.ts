@@ -36,13 +36,12 @@ export class ScenarioDriver {
     readonly page: Page,
     readonly locale: string,
     private readonly visitor: StateVisitor,
-    private readonly controls: PartialSeed['controls'] = {},
   ) {
     this.translate = createTranslate(locale);
   }
 
   async openApp(seed: PartialSeed = {}): Promise<void> {
-    await this.app.open({ ...seed, now: NOW, timeZone: TIME_ZONE, controls: this.controls });
+    await this.app.open({ ...seed, now: NOW, timeZone: TIME_ZONE });
     await extendLongTimers(this.page);
   }
 
