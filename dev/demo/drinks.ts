@@ -1,4 +1,4 @@
-import { BUILT_IN_PRESETS, type BuiltInPresetId } from '@/lib/builtInPresets';
+import { type BuiltInPresetId, findBuiltInPreset } from '@/lib/builtInPresets';
 import type { DrinkValues } from '@/schemas/record.schema';
 
 export interface DemoContext {
@@ -32,7 +32,7 @@ const CAFE_PRICES: Record<BuiltInPresetId, number> = {
 const PRICE_FACTORS: Record<Venue, number> = { home: 0.2, office: 0, cafe: 1 };
 
 export function createDrink(presetId: BuiltInPresetId, venue: Venue, currency: string): DrinkValues {
-  const preset = BUILT_IN_PRESETS.find(({ id }) => id === presetId);
+  const preset = findBuiltInPreset(presetId);
   if (preset === undefined) throw new Error(`No built-in preset has the id ${presetId}`);
   return {
     presetId,

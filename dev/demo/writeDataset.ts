@@ -1,3 +1,4 @@
+import { groupByKey } from '@/lib/grouping';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { Settings } from '@/schemas/settings.schema';
@@ -7,7 +8,6 @@ import { createDayChange } from '@/services/record.service';
 import type { Persistence } from '@/services/services.types';
 import { CHANGED_SETTINGS_ENTRY } from '@/services/settings.service';
 import { createChange } from '@/services/store/entry';
-import type { LocalDate } from '@/types/time.types';
 
 interface Dataset {
   records: readonly CoffeeRecord[];
@@ -17,10 +17,7 @@ interface Dataset {
 
 /** Replaces the store's data with `dataset`. */
 export function writeDataset(persistence: Persistence, dataset: Dataset): void {
-  const recordsByDate = new Map<LocalDate, CoffeeRecord[]>();
-  for (const record of dataset.records) {
-    recordsByDate.set(record.localDate, [...(recordsByDate.get(record.localDate) ?? []), record]);
-  }
+  const recordsByDate = groupByKey(dataset.records, ({ localDate }) => localDate);
 
   const generation = new StagedGeneration(persistence);
   recordsByDate.forEach((records, date) => generation.write(createDayChange(date, records)));

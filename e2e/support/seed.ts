@@ -1,4 +1,4 @@
-import { BUILT_IN_PRESETS } from '../../app/src/lib/builtInPresets';
+import { BUILT_IN_PRESETS, findBuiltInPreset } from '../../app/src/lib/builtInPresets';
 import { SORT_ORDER_STEP } from '../../app/src/lib/presetOrder';
 import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/timeZone';
 import type { Preset } from '../../app/src/schemas/preset.schema';
@@ -30,7 +30,7 @@ function completeRecord(record: Partial<CoffeeRecord>, today: string, timeZone: 
 }
 
 function completePreset(preset: Partial<Preset>, index: number): Preset {
-  const defaults: Preset = BUILT_IN_PRESETS.find(({ id }) => id === preset.id) ?? {
+  const defaults: Preset = findBuiltInPreset(preset.id) ?? {
     id: `preset-${index}`,
     name: 'House blend',
     builtIn: false,

@@ -7,7 +7,8 @@ import { useSystemSettings } from '@/contexts/useSystem';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
-import { getConsumedDateTime, getTimePart } from '@/lib/timeZone';
+import { getDisplayedPhotoName } from '@/lib/recordPhoto';
+import { getConsumedTime } from '@/lib/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 import { DetailLine } from './DetailLine';
@@ -17,7 +18,7 @@ import { Text } from './Text';
 
 function RecordThumbnail({ record, size }: { record: CoffeeRecord; size: number }): ReactNode {
   const preset = usePreset(record.presetId);
-  const photoName = record.decoratedPhotoUri ?? record.photoUri;
+  const photoName = getDisplayedPhotoName(record);
   if (photoName === null) return <PresetSticker preset={preset} size={size} />;
   return (
     <LocalImage
@@ -46,7 +47,7 @@ export function RecordRow({ record, ...pressableProps }: RecordRowProps): ReactN
 
   const caffeine = formatCaffeine(record.caffeineMg);
   const details = [
-    formatTime(getTimePart(getConsumedDateTime(record.consumedAt, timeZone))),
+    formatTime(getConsumedTime(record.consumedAt, timeZone)),
     formatSize(record.cupSizeMl),
     ...(record.priceMinor > 0
       ? [formatMoney({ amountMinor: record.priceMinor, currency: record.currency })]

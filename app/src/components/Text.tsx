@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
+export const MAX_DENSE_FONT_SCALE = 1.3;
+
 const TONE_CLASSES = {
   foreground: 'text-foreground',
   background: 'text-background',
@@ -70,7 +72,7 @@ export function Text({ variant, tone, className, ...props }: TextProps): ReactNo
 export function DenseText({ size, tone, className, ...props }: DenseTextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       className={getDenseTextClasses({ size, tone, className })}
       {...props}
     />

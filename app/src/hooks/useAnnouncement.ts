@@ -8,7 +8,10 @@ export function announceMessage(message: string): void {
 }
 
 /** Announces each new `message` once, and only from the focused screen. */
-export function useAnnouncement(message: string | undefined, { isSilentOnMount = false } = {}): void {
+export function useAnnouncement(
+  message: string | undefined,
+  { isSilentOnMount = false }: { isSilentOnMount?: boolean } = {},
+): void {
   const navigation = useNavigation();
   const previousMessageRef = useRef(isSilentOnMount ? message : undefined);
 

@@ -39,6 +39,10 @@ export const BUILT_IN_PRESETS: readonly Preset[] = Object.entries(BUILT_IN_DRINK
   }),
 );
 
+export function findBuiltInPreset(presetId: string): Preset | undefined {
+  return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
+}
+
 export function isBuiltInPresetId(id: string): id is BuiltInPresetId {
   return Object.hasOwn(BUILT_IN_DRINKS, id);
 }

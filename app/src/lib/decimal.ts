@@ -57,7 +57,7 @@ function findDecimalMark(
 export function parseDecimal(
   text: string,
   separators: NumberSeparators,
-  maxFractionDigits = Infinity,
+  maxFractionDigits: number = Infinity,
 ): Result<number, ValidationIssue> {
   const normalized = normalizeNumerals(text).trim();
   if (normalized === '') return { ok: false, error: { rule: 'required' } };

@@ -1,4 +1,4 @@
-import type { Point } from '@/types/geometry.types';
+import type { Point, Size } from '@/types/geometry.types';
 
 export function clampNumber(value: number, min: number, max: number): number {
   'worklet';
@@ -19,4 +19,10 @@ export function getAngle(origin: Point, point: Point): number {
 export function getMidpoint(first: Point, second: Point): Point {
   'worklet';
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+/** Scales `size` to the largest size that `bounds` contains. */
+export function fitInside(size: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
 }

@@ -12,3 +12,10 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+/** Of two items with the same id, the map holds the last, at the position of the first. */
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
+}

@@ -18,3 +18,18 @@ export function toMajorUnits(amountMinor: number, currency: string): number {
 export function toMinorUnits(amountMajor: number, currency: string): number {
   return Math.round(amountMajor * 10 ** getFractionDigits(currency));
 }
+
+/** Sums amounts separately for each currency. */
+export class MoneyAccumulator {
+  private readonly amountsByCurrency = new Map<string, number>();
+
+  addAmount(amountMinor: number, currency: string): void {
+    this.amountsByCurrency.set(currency, (this.amountsByCurrency.get(currency) ?? 0) + amountMinor);
+  }
+
+  /** Returns one sum for each currency, sorted by code. */
+  listSums(): Money[] {
+    const sums = Array.from(this.amountsByCurrency, ([currency, amountMinor]) => ({ currency, amountMinor }));
+    return sums.sort((first, second) => (first.currency < second.currency ? -1 : 1));
+  }
+}

@@ -4,7 +4,7 @@ import { groupByKey } from './grouping';
 import { getMeasureValue, type Measure } from './measures';
 import type { Money } from './money';
 import { normalizeSearchText } from './searchText';
-import { getConsumedDateTime, getTimePart } from './timeZone';
+import { getConsumedTime } from './timeZone';
 import { sumRecords } from './totals';
 
 export interface RankedDrink {
@@ -33,7 +33,7 @@ export function rankDrinks(records: readonly CoffeeRecord[], measure: Measure): 
 /** Returns 24 counts, indexed by the clock hour at which the cups were drunk. */
 export function countCupsByHour(records: readonly CoffeeRecord[], timeZone: string): number[] {
   const recordsByHour = groupByKey(records, ({ consumedAt }) =>
-    Number(getTimePart(getConsumedDateTime(consumedAt, timeZone)).slice(0, 2)),
+    Number(getConsumedTime(consumedAt, timeZone).slice(0, 2)),
   );
   return Array.from({ length: 24 }, (_, hour) => recordsByHour.get(hour)?.length ?? 0);
 }

@@ -1,6 +1,8 @@
 import type { StickerPlacement } from '@/schemas/record.schema';
 import type { Rect, Size } from '@/types/geometry.types';
 
+import { fitInside } from './geometry';
+
 export interface CroppablePhoto extends Size {
   /** Null when the photo has stickers whose positions are unknown, so that no part may be cropped. */
   stickerPlacements: readonly StickerPlacement[] | null;
@@ -48,12 +50,6 @@ function cropToMinSize(photo: CroppablePhoto, minSize: Size): Rect {
   const [left, right] = getCropInterval(photo, 'x', minSize.width);
   const [top, bottom] = getCropInterval(photo, 'y', minSize.height);
   return { x: left, y: top, width: right - left, height: bottom - top };
-}
-
-/** Scales `size` to the largest size that `bounds` contains. */
-export function fitInside(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
 }
 
 /** Crops `photo` to fill `slot`, unless that would cut off a sticker or most of the photo. */

@@ -1,5 +1,5 @@
-import { hasBuiltInName } from './builtInPresets';
-import { findBuiltInPreset, hasPresetValues, parsePresetDraft, toPresetDraft } from './presetDraft';
+import { findBuiltInPreset, hasBuiltInName } from './builtInPresets';
+import { hasPresetValues, parsePresetDraft, toPresetDraft } from './presetDraft';
 
 const GREEN_TEA = findBuiltInPreset('green-tea');
 const GERMAN_FORMAT = {

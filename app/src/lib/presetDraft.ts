@@ -5,7 +5,7 @@ import type { Result } from '@/types/result.types';
 
 import { type InputFormat, toMoneyText } from './amountInput';
 import { type Amounts, parseAmountsDraft, toAmountsDraft } from './amountsDraft';
-import { BUILT_IN_PRESETS } from './builtInPresets';
+import { findBuiltInPreset } from './builtInPresets';
 import { combineFieldResults, type FieldIssues, validateValue } from './validation';
 
 type PresetValues = Pick<
@@ -23,10 +23,6 @@ export interface PresetFormat {
   getPresetName: (preset: Preset) => string;
 }
 
-export function findBuiltInPreset(presetId: string): Preset | undefined {
-  return BUILT_IN_PRESETS.find(({ id }) => id === presetId);
-}
-
 export function toPresetDraft(preset: Preset, format: PresetFormat): PresetDraft {
   const { priceMinor, currency = format.defaultCurrency } = preset;
   const amounts = { ...preset, cupSizeMl: preset.defaultSizeMl, priceMinor: 0 };
@@ -39,10 +35,10 @@ export function toPresetDraft(preset: Preset, format: PresetFormat): PresetDraft
 
 /** A built-in preset's translated name maps back to its English one, so that it stays translated. */
 function toStoredName(typedName: string, preset: Preset, { getPresetName }: PresetFormat): string {
-  const namesake = [preset, findBuiltInPreset(preset.id)].find(
+  const matchingPreset = [preset, findBuiltInPreset(preset.id)].find(
     (candidate) => candidate !== undefined && getPresetName(candidate) === typedName,
   );
-  return namesake?.name ?? typedName;
+  return matchingPreset?.name ?? typedName;
 }
 
 /** Parses the edited fields of `preset`. A blank price is null, which differs from a price of 0. */

@@ -1,11 +1,11 @@
 import { buildRecord } from '@test/builders';
 
-import { BUILT_IN_PRESETS } from './builtInPresets';
+import { findBuiltInPreset } from './builtInPresets';
 import { editDraftAmounts, parseRecordDraft, toRecordDraft } from './recordDraft';
 
 const FORMAT = { decimalSeparator: '.', groupingSeparator: ',', volumeUnit: 'ml' };
 const NOW_MS = Date.parse('2027-01-13T12:00:00Z');
-const LATTE = BUILT_IN_PRESETS.find(({ id }) => id === 'latte');
+const LATTE = findBuiltInPreset('latte');
 
 function createDraft(overrides = {}, preset = LATTE, format = FORMAT) {
   return toRecordDraft(buildRecord(overrides), preset, format);
@@ -51,7 +51,7 @@ describe('size scaling', () => {
   });
 
   it('reports a scaled amount past its limit instead of clamping it', () => {
-    const espresso = BUILT_IN_PRESETS.find(({ id }) => id === 'espresso');
+    const espresso = findBuiltInPreset('espresso');
     const draft = typeSize(createDraft({ cupSizeMl: 30, caffeineMg: 63 }, espresso), '600');
     expect(draft.caffeineText).toBe('1260');
     expect(parseRecordDraft(draft, FORMAT, NOW_MS).error).toEqual({

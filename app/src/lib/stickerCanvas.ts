@@ -1,7 +1,7 @@
 import type { StickerPlacement } from '@/schemas/record.schema';
 import type { Point, Rect, Size } from '@/types/geometry.types';
 
-import { clampNumber, getAngle, getDistance } from './geometry';
+import { clampNumber, fitInside, getAngle, getDistance } from './geometry';
 import { getStickerSquare } from './stickerPlacement';
 
 /** The decorator's touch area and the photo inside it, in points. */
@@ -24,12 +24,10 @@ const CANVAS_PADDING = 16;
 const MIN_FRAME_EDGE = 72;
 
 export function createCanvasLayout(canvasSize: Size, photoSize: Size): CanvasLayout {
-  const scale = Math.min(
-    (canvasSize.width - 2 * CANVAS_PADDING) / photoSize.width,
-    (canvasSize.height - 2 * CANVAS_PADDING) / photoSize.height,
-  );
-  const width = photoSize.width * scale;
-  const height = photoSize.height * scale;
+  const { width, height } = fitInside(photoSize, {
+    width: canvasSize.width - 2 * CANVAS_PADDING,
+    height: canvasSize.height - 2 * CANVAS_PADDING,
+  });
   const photoRect = { x: (canvasSize.width - width) / 2, y: (canvasSize.height - height) / 2, width, height };
   return { width: canvasSize.width, height: canvasSize.height, photoRect };
 }

@@ -2,10 +2,10 @@ import { buildRecord } from '@test/builders';
 
 import { recordSchema } from '@/schemas/record.schema';
 
-import { BUILT_IN_PRESETS } from './builtInPresets';
+import { findBuiltInPreset } from './builtInPresets';
 import { GENERIC_CUP_STICKER_ID, getPresetStickerId } from './stickerId';
 
-const LATTE = BUILT_IN_PRESETS.find(({ id }) => id === 'latte');
+const LATTE = findBuiltInPreset('latte');
 const UPLOADED = {
   ...LATTE,
   stickerState: 'original',

@@ -59,6 +59,10 @@ export function getConsumedDateTime(consumedAt: string, timeZone: string): Local
     : consumedAt.slice(0, 16);
 }
 
+export function getConsumedTime(consumedAt: string, timeZone: string): LocalTime {
+  return getTimePart(getConsumedDateTime(consumedAt, timeZone));
+}
+
 export function getDatePart(dateTime: LocalDateTime): LocalDate {
   return dateTime.slice(0, 10);
 }

@@ -1,6 +1,6 @@
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
-import type { Money } from './money';
+import { type Money, MoneyAccumulator } from './money';
 import { roundToTenth } from './rounding';
 
 export interface Totals {
@@ -14,22 +14,17 @@ export interface Totals {
 export function sumRecords(records: readonly CoffeeRecord[]): Totals {
   let caffeineMg = 0;
   let sugarG = 0;
-  const amountsByCurrency = new Map<string, number>();
+  const spend = new MoneyAccumulator();
   for (const record of records) {
     caffeineMg += record.caffeineMg;
     sugarG += record.sugarG;
-    if (record.priceMinor > 0) {
-      amountsByCurrency.set(
-        record.currency,
-        (amountsByCurrency.get(record.currency) ?? 0) + record.priceMinor,
-      );
-    }
+    if (record.priceMinor > 0) spend.addAmount(record.priceMinor, record.currency);
   }
-  const spend = Array.from(amountsByCurrency, ([currency, amountMinor]) => ({ currency, amountMinor }));
+
   return {
     cupCount: records.length,
     caffeineMg: roundToTenth(caffeineMg),
     sugarG: roundToTenth(sugarG),
-    spend: spend.sort((first, second) => (first.currency < second.currency ? -1 : 1)),
+    spend: spend.listSums(),
   };
 }

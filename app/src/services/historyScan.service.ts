@@ -1,4 +1,5 @@
 import { createDayItems, type HistoryFilter, type HistoryItem, matchesFilter } from '@/lib/history';
+import { MoneyAccumulator } from '@/lib/money';
 import { sumRecords, type Totals } from '@/lib/totals';
 import type { LocalDate } from '@/types/time.types';
 
@@ -22,7 +23,7 @@ export class HistoryScan {
   private totalCursor: Iterator<DayRecords, undefined> | undefined;
   private oldestTotaledDate: LocalDate | undefined;
   private cupCount = 0;
-  private readonly amountsByCurrency = new Map<string, number>();
+  private readonly spend = new MoneyAccumulator();
 
   constructor(
     private readonly store: Store,
@@ -43,10 +44,7 @@ export class HistoryScan {
   }
 
   getTotals(): SearchTotals {
-    const spend = [...this.amountsByCurrency]
-      .sort()
-      .map(([currency, amountMinor]) => ({ currency, amountMinor }));
-    return { cupCount: this.cupCount, spend, isFinal: this.isTotalComplete };
+    return { cupCount: this.cupCount, spend: this.spend.listSums(), isFinal: this.isTotalComplete };
   }
 
   /** Returns null at the end of the history. The cursor that reaches a day first adds it to the totals. */
@@ -66,8 +64,6 @@ export class HistoryScan {
 
   private addToTotals({ cupCount, spend }: Totals): void {
     this.cupCount += cupCount;
-    for (const { currency, amountMinor } of spend) {
-      this.amountsByCurrency.set(currency, (this.amountsByCurrency.get(currency) ?? 0) + amountMinor);
-    }
+    for (const { currency, amountMinor } of spend) this.spend.addAmount(amountMinor, currency);
   }
 }

@@ -2,9 +2,8 @@ import { buildRecord } from '@test/builders';
 import { createFakeDisk, openFakeServices } from '@test/fakeDevice';
 import fc from 'fast-check';
 
-import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
+import { BUILT_IN_PRESETS, findBuiltInPreset } from '@/lib/builtInPresets';
 import { listPresetImages } from '@/lib/imageNames';
-import { findBuiltInPreset } from '@/lib/presetDraft';
 import { createDefaultSticker, createUploadedSticker } from '@/lib/stickerDraft';
 
 import { readDayRecords } from './day.service';

@@ -1,4 +1,5 @@
 import { BUILT_IN_PRESETS, isBuiltInPresetId } from '@/lib/builtInPresets';
+import { indexById } from '@/lib/grouping';
 import { listPresetImages } from '@/lib/imageNames';
 import { listMovedPresets, type PresetMove } from '@/lib/presetOrder';
 import { type Preset, presetSchema } from '@/schemas/preset.schema';
@@ -20,7 +21,7 @@ export function readPresets(store: Store): Preset[] {
 
 /** An override keeps the index of the preset that it replaces, which breaks ties in `sortOrder`. */
 function overridePresets(presets: readonly Preset[], overrides: readonly Preset[]): Preset[] {
-  return [...new Map([...presets, ...overrides].map((preset) => [preset.id, preset])).values()];
+  return [...indexById([...presets, ...overrides]).values()];
 }
 
 function createUpsertChange(store: Store, presets: readonly Preset[]): StoreChange {

@@ -1,12 +1,12 @@
 import { buildRecord } from '@test/builders';
 import { openFakeServices } from '@test/fakeDevice';
 
-import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
+import { findBuiltInPreset } from '@/lib/builtInPresets';
 
 import { readPresetDrink } from './presetDrink.service';
 import { saveRecord } from './record.service';
 
-const LATTE = BUILT_IN_PRESETS.find(({ id }) => id === 'latte');
+const LATTE = findBuiltInPreset('latte');
 
 function readUsdPrice(preset, records = []) {
   const { store } = openFakeServices();

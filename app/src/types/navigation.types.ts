@@ -5,6 +5,7 @@ import type { RecordDraft } from '@/schemas/draft.schema';
 import type { CoffeeRecord, DrinkValues, RecordPhoto } from '@/schemas/record.schema';
 
 import type { LocalDate } from './time.types';
+import type { FileFormat } from './transfer.types';
 
 export type TabParamList = {
   Home: undefined;
@@ -40,8 +41,8 @@ export type StackParamList = {
   Appearance: undefined;
   Language: undefined;
   Privacy: undefined;
-  Export: { format: 'json' | 'csv' };
-  Import: { format: 'json' | 'csv'; uri: string; name: string };
+  Export: { format: FileFormat };
+  Import: { format: FileFormat; uri: string; name: string };
   UnreadableData: undefined;
 };
 

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
+import { clampNumber } from '@/lib/geometry';
+
 interface ChartCanvasProps {
   height: number;
   /** Returns the SVG elements. */
@@ -28,7 +30,7 @@ export function ChartCanvas({
     .runOnJS(true)
     .activeOffsetX([-8, 8])
     .failOffsetY([-16, 16])
-    .onUpdate(({ x }) => onScrub?.(Math.min(Math.max(x / width, 0), 1)))
+    .onUpdate(({ x }) => onScrub?.(clampNumber(x / width, 0, 1)))
     .onEnd(() => onScrubEnd?.());
 
   return (

@@ -29,13 +29,6 @@ export const PRESET_KIND: ItemKind<Preset> = {
   listImages: listPresetImages,
 };
 
-/** Of two items with the same id, the map holds the last. */
-export function indexById<Item extends VersionedItem>(items: readonly Item[]): Map<string, Item> {
-  const itemsById = new Map<string, Item>();
-  for (const item of items) itemsById.set(item.id, item);
-  return itemsById;
-}
-
 /** Positive when `first` was updated later than `second`. */
 export function compareUpdateTimes(first: VersionedItem, second: VersionedItem): number {
   return first.updatedAt === second.updatedAt

@@ -71,8 +71,7 @@ export class RecordConverter {
   convertRow(csvRow: CsvRow, dateOrder: DateOrder, id: string, nowMs: number): CoffeeRecord {
     const { context, dateReader, table } = this;
     const row = new RowReader(csvRow, table.columns);
-    const [decimalMark = null, otherMark] = this.decimalMarks;
-    const format = { context, delimiter: table.delimiter, decimalMark: otherMark ? null : decimalMark };
+    const format = { context, delimiter: table.delimiter, decimalMark: this.resolveDecimalMark() };
 
     const time = readRowTime(row, { dateReader, dateOrder, timeZone: context.timeZone });
     const nameText = row.getFreeText('drink').trim() || context.defaultDrinkName;
@@ -91,5 +90,11 @@ export class RecordConverter {
     };
     const notes = row.unwrapResult('notes', validateValue(notesSchema, row.getFreeText('notes')));
     return { ...createRecord(id, drink, time, nowMs), notes };
+  }
+
+  /** Returns null unless the inspected rows have exactly one decimal mark. */
+  private resolveDecimalMark(): string | null {
+    const [decimalMark = null] = this.decimalMarks;
+    return this.decimalMarks.size === 1 ? decimalMark : null;
   }
 }

@@ -10,6 +10,8 @@ import { splitDateTime } from './timeCell';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const CHUNK_LENGTH = 128 * 1024;
+/** The length of a time such as `08.05`, which `splitDateTime` returns as `dateText`. */
+const MAX_DOTTED_TIME_LENGTH = 5;
 const SUMMARY_LABEL_PATTERN = /^((grand |sub)?totals?|sum|average):?$/i;
 
 type ProgressReporter = (fraction: number) => Promise<void>;
@@ -88,7 +90,7 @@ function refineColumns(columns: CsvColumns, rows: readonly CsvRow[]): CsvColumns
   const refined = { ...columns };
   const [firstRow] = rows;
   const firstTime = splitDateTime(firstRow === undefined ? '' : getCell(firstRow, columns.time));
-  if (columns.date === undefined && firstTime.dateText.length > '08.05'.length) {
+  if (columns.date === undefined && firstTime.dateText.length > MAX_DOTTED_TIME_LENGTH) {
     refined.date = columns.time;
     delete refined.time;
   }
@@ -111,7 +113,8 @@ export async function parseTable(
   // A file that was edited on several systems mixes line endings, and the parser takes only one.
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeaderRow(text, context);
-  assertRequiredColumns({ date: header.columns.time, ...header.columns });
+  // A time column can hold timestamps, which `refineColumns` detects once the rows are parsed.
+  assertRequiredColumns({ ...header.columns, date: header.columns.date ?? header.columns.time });
 
   const allRows = await parseRows(text, header, reportProgress);
   const rows = allRows.filter((row) => isRecordRow(row, header));

@@ -37,18 +37,51 @@ const CONVERTERS: Record<MeasuredField, [RegExp, UnitConverter][]> = {
 };
 
 /** The currencies that each sign can stand for, the most common first. */
-const CURRENCIES_BY_SIGN: ReadonlyMap<string, string[]> = new Map(
-  `$ USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP JMD TTD BBD BSD BZD FJD NAD XCD | € EUR | euro EUR
-  | euros EUR | £ GBP EGP | ¥ JPY CNY | 円 JPY | 元 CNY TWD HKD | ₩ KRW | 원 KRW | ₹ INR | rs INR PKR LKR NPR
-  | ₽ RUB | руб RUB BYN | r$ BRL | us$ USD | a$ AUD | au$ AUD | c$ CAD | ca$ CAD | nz$ NZD | hk$ HKD | nt$ TWD
-  | s$ SGD | mx$ MXN | cn¥ CNY | jp¥ JPY | kr SEK NOK DKK ISK | zł PLN | kc CZK | ft HUF | lei RON | fr CHF
-  | ₺ TRY | ₴ UAH | ₪ ILS | ₫ VND | ฿ THB | ₱ PHP | ₦ NGN | rp IDR | rm MYR | r ZAR`
-    .split('|')
-    .map((entry) => {
-      const [sign = '', ...currencies] = entry.trim().split(' ');
-      return [sign, currencies];
-    }),
-);
+const CURRENCIES_BY_SIGN: ReadonlyMap<string, string[]> = new Map([
+  ['$', 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU DOP JMD TTD BBD BSD BZD FJD NAD XCD'.split(' ')],
+  ['€', ['EUR']],
+  ['euro', ['EUR']],
+  ['euros', ['EUR']],
+  ['£', ['GBP', 'EGP']],
+  ['¥', ['JPY', 'CNY']],
+  ['円', ['JPY']],
+  ['元', ['CNY', 'TWD', 'HKD']],
+  ['₩', ['KRW']],
+  ['원', ['KRW']],
+  ['₹', ['INR']],
+  ['rs', ['INR', 'PKR', 'LKR', 'NPR']],
+  ['₽', ['RUB']],
+  ['руб', ['RUB', 'BYN']],
+  ['r$', ['BRL']],
+  ['us$', ['USD']],
+  ['a$', ['AUD']],
+  ['au$', ['AUD']],
+  ['c$', ['CAD']],
+  ['ca$', ['CAD']],
+  ['nz$', ['NZD']],
+  ['hk$', ['HKD']],
+  ['nt$', ['TWD']],
+  ['s$', ['SGD']],
+  ['mx$', ['MXN']],
+  ['cn¥', ['CNY']],
+  ['jp¥', ['JPY']],
+  ['kr', ['SEK', 'NOK', 'DKK', 'ISK']],
+  ['zł', ['PLN']],
+  ['kc', ['CZK']],
+  ['ft', ['HUF']],
+  ['lei', ['RON']],
+  ['fr', ['CHF']],
+  ['₺', ['TRY']],
+  ['₴', ['UAH']],
+  ['₪', ['ILS']],
+  ['₫', ['VND']],
+  ['฿', ['THB']],
+  ['₱', ['PHP']],
+  ['₦', ['NGN']],
+  ['rp', ['IDR']],
+  ['rm', ['MYR']],
+  ['r', ['ZAR']],
+]);
 
 export function normalizeUnit(text: string): string {
   return text === '' ? text : normalizeSearchText(text).replace(/[\s.]/g, '');

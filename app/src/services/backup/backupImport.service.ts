@@ -1,6 +1,7 @@
 import { mergeSettings, replaceSettings } from '@/lib/backup/importedSettings';
-import { indexById, mergeItem, PRESET_KIND, RECORD_KIND } from '@/lib/backup/merge';
+import { mergeItem, PRESET_KIND, RECORD_KIND } from '@/lib/backup/merge';
 import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
+import { indexById } from '@/lib/grouping';
 import type { Preset } from '@/schemas/preset.schema';
 import type { TaskOptions, TransferResult } from '@/types/transfer.types';
 

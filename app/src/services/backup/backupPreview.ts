@@ -3,12 +3,12 @@ import {
   compareUpdateTimes,
   type GetImageSize,
   hasSameContent,
-  indexById,
   type ItemKind,
   PRESET_KIND,
   RECORD_KIND,
   type VersionedItem,
 } from '@/lib/backup/merge';
+import { indexById } from '@/lib/grouping';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 import type { Snapshot } from './snapshot';

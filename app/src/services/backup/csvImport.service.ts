@@ -6,7 +6,7 @@ import { type DateOrderQuestion, RecordConverter } from '@/lib/csv/recordConvert
 import { parseTable } from '@/lib/csv/table';
 import { runCatching } from '@/lib/result';
 import { normalizeSearchText } from '@/lib/searchText';
-import { getConsumedDateTime, getTimePart } from '@/lib/timeZone';
+import { getConsumedTime } from '@/lib/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { FileSystem } from '@/types/storage.types';
 import type { LocalDate } from '@/types/time.types';
@@ -56,7 +56,7 @@ function createStoredRecordMatcher(store: Store, timeZone: string): (row: Coffee
   const loadedDates = new Set<LocalDate>();
   const unmatchedCounts = new Map<string, number>();
   const getMatchKey = ({ localDate, consumedAt, caffeineMg, drinkName }: CoffeeRecord): string =>
-    `${localDate} ${getTimePart(getConsumedDateTime(consumedAt, timeZone))} ${caffeineMg} ${normalizeSearchText(drinkName)}`;
+    `${localDate} ${getConsumedTime(consumedAt, timeZone)} ${caffeineMg} ${normalizeSearchText(drinkName)}`;
 
   return (row) => {
     if (!loadedDates.has(row.localDate)) {

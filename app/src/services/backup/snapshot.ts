@@ -1,5 +1,6 @@
 import { MAX_RECORD_COUNT } from '@/lib/backup/limits';
 import { TransferError } from '@/lib/backup/transferError';
+import { groupByKey } from '@/lib/grouping';
 import { listPresetImages, listRecordImages } from '@/lib/imageNames';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
@@ -49,16 +50,6 @@ function listSnapshotImages({ records, presets }: Snapshot): string[] {
   return [...recordsWithImages.flatMap(listRecordImages), ...presets.flatMap(listPresetImages)];
 }
 
-function groupRecordsByDate(records: readonly CoffeeRecord[]): [LocalDate, CoffeeRecord[]][] {
-  const recordsByDate = new Map<LocalDate, CoffeeRecord[]>();
-  for (const record of records) {
-    const dayRecords = recordsByDate.get(record.localDate);
-    if (dayRecords === undefined) recordsByDate.set(record.localDate, [record]);
-    else dayRecords.push(record);
-  }
-  return [...recordsByDate];
-}
-
 /**
  * Replaces `previous` with `next` in one switch. `previous` must come from `readSnapshot`, which has found
  * every unreadable day: the copies of those are carried over, and the images that they name are not deleted.
@@ -72,7 +63,8 @@ export async function commitSnapshot(
   // A longer history could be exported, but never imported again.
   if (next.records.length > MAX_RECORD_COUNT) throw new TransferError({ kind: 'tooManyRecords' });
 
-  await task.visitItems(groupRecordsByDate(next.records), ([date, records]) =>
+  const recordsByDate = groupByKey(next.records, ({ localDate }) => localDate);
+  await task.visitItems([...recordsByDate], ([date, records]) =>
     generation.write(createDayChange(date, records)),
   );
   for (const key of store.listKeys()) {

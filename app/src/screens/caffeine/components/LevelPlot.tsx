@@ -7,17 +7,13 @@ import type { Tone } from '@/components/Text';
 import { type BedtimeModel, getBedtimeBand, LOW_LEVEL_LIMIT_MG } from '@/lib/bedtime';
 import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeineModel';
 import { toWindowFraction } from '@/lib/levelCurve';
+import type { Point } from '@/types/geometry.types';
 
 import { BEDTIME_TONES } from './bedtimeTones';
 
 const VERTICAL_PADDING = 7;
 /** The smallest top of the scale, so that a trace of caffeine does not fill the plot. */
 const MIN_SCALE_MG = 100;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 function PlotDot({ x, y, tone, radius = 5.5 }: Point & { tone: Tone; radius?: number }): ReactNode {
   const [fill, stroke] = useThemeColor([tone, 'surface']);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DECORATION_STICKER_ASSETS, GENERIC_CUP_ASSET } from '@/assets/stickers';
 import { usePresetName, usePresets } from '@/hooks/usePresets';
+import { indexById } from '@/lib/grouping';
 import { getPresetStickerSource } from '@/lib/presetSticker';
 import { GENERIC_CUP_STICKER_ID, getDecorationStickerId, getPresetStickerId } from '@/lib/stickerId';
 
@@ -39,7 +40,7 @@ export function useStickerCatalog(): StickerCatalog {
     ...presetStickers.filter(({ id }) => id !== GENERIC_CUP_STICKER_ID),
     { id: GENERIC_CUP_STICKER_ID, name: t('decorator.stickers.cup'), source: GENERIC_CUP_ASSET },
   ];
-  const stickersById = new Map([...decorations, ...drinks].map((sticker) => [sticker.id, sticker]));
+  const stickersById = indexById([...decorations, ...drinks]);
 
   return { decorations, drinks, findSticker: (stickerId) => stickersById.get(stickerId) };
 }

@@ -4,11 +4,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { LocalImage } from '@/components/LocalImage';
 import { DenseText } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { getDisplayedPhotoName } from '@/lib/recordPhoto';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 export function PhotoTile({ record, onPress }: { record: CoffeeRecord; onPress: () => void }): ReactNode {
   const { formatDate, formatDay } = useFormatter();
-  const photoName = record.decoratedPhotoUri ?? record.photoUri;
+  const photoName = getDisplayedPhotoName(record);
   return (
     <Pressable
       role="button"

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { GOAL_TONES } from '@/components/goalTones';
-import { DenseText } from '@/components/Text';
+import { DenseText, MAX_DENSE_FONT_SCALE } from '@/components/Text';
 import { useSettings } from '@/contexts/useSettings';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
+import { clampNumber } from '@/lib/geometry';
 import { getGoalLevel, getGoalPercent } from '@/lib/goal';
 
 const DIAMETER = 144;
@@ -35,7 +36,7 @@ export function CaffeineRing({ caffeineMg }: { caffeineMg: number }): ReactNode 
   const { t } = useTranslation();
   const { formatCaffeine, formatNumber, formatPercent } = useFormatter();
   const goalMg = useSettings().dailyCaffeineGoalMg;
-  const scale = Math.min(Math.max(useSystemSettings().fontScale, 1), 1.3);
+  const scale = clampNumber(useSystemSettings().fontScale, 1, MAX_DENSE_FONT_SCALE);
   const level = getGoalLevel(caffeineMg, goalMg);
   const tone = GOAL_TONES[level];
   const [trackColor, fillColor] = useThemeColor(['default', tone]);

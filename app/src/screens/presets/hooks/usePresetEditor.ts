@@ -7,13 +7,8 @@ import { useSettings } from '@/contexts/useSettings';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePresetName } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
-import {
-  findBuiltInPreset,
-  hasPresetValues,
-  parsePresetDraft,
-  type PresetIssues,
-  toPresetDraft,
-} from '@/lib/presetDraft';
+import { findBuiltInPreset } from '@/lib/builtInPresets';
+import { hasPresetValues, parsePresetDraft, type PresetIssues, toPresetDraft } from '@/lib/presetDraft';
 import type { Preset } from '@/schemas/preset.schema';
 import type { PresetDraft } from '@/schemas/presetDraft.schema';
 import { readPendingUpload } from '@/services/pendingUpload.service';

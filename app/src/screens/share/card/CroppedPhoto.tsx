@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cropPhoto, fitInside } from '@/lib/photoCrop';
+import { fitInside } from '@/lib/geometry';
+import { cropPhoto } from '@/lib/photoCrop';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardPhoto } from '../card.types';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptureFrame } from '@/components/CaptureFrame';
-import { fitInside } from '@/lib/photoCrop';
+import { fitInside } from '@/lib/geometry';
 import type { ShareCardTheme } from '@/schemas/shareCard.schema';
 import { CARD_CAPTURE_OPTIONS } from '@/services/shareCard.service';
 
@@ -28,15 +28,15 @@ interface CardPreviewProps {
 /** Shows the view that is captured, as large as leaves the options on screen. */
 export function CardPreview({ ref, theme, content, isLoading }: CardPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   usePendingLoad(isLoading);
 
-  const freeHeight = window.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const freeHeight = windowSize.height - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const { width } = fitInside(
     { width: CARD_WIDTH, height: CARD_HEIGHT },
     {
-      width: Math.min(window.width - GUTTERS_WIDTH, CARD_WIDTH),
+      width: Math.min(windowSize.width - GUTTERS_WIDTH, CARD_WIDTH),
       height: Math.max(freeHeight, MIN_PREVIEW_HEIGHT),
     },
   );

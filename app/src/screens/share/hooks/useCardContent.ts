@@ -4,7 +4,7 @@ import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
 import { getPresetStickerSource } from '@/lib/presetSticker';
-import { getConsumedDateTime, getTimePart } from '@/lib/timeZone';
+import { getConsumedTime } from '@/lib/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { ShareCardField } from '@/schemas/shareCard.schema';
 
@@ -22,7 +22,7 @@ export function useCardContent(
 
   const time = {
     date: formatDay(record.localDate, 'long'),
-    timeOfDay: formatTime(getTimePart(getConsumedDateTime(record.consumedAt, timeZone))),
+    timeOfDay: formatTime(getConsumedTime(record.consumedAt, timeZone)),
   };
   const metrics = [
     { field: 'size', value: formatSize(record.cupSizeMl) },

@@ -1,4 +1,5 @@
 import { useImageSize } from '@/hooks/useImageSize';
+import { getDisplayedPhotoName } from '@/lib/recordPhoto';
 import type { RecordPhoto } from '@/schemas/record.schema';
 
 import type { CardPhoto } from '../card.types';
@@ -12,7 +13,7 @@ interface CardPhotoState {
 
 /** The decorated photo, else the plain one. The layout depends on its size, so that is read first. */
 export function useCardPhoto(record: RecordPhoto): CardPhotoState {
-  const fileName = record.decoratedPhotoUri ?? record.photoUri;
+  const fileName = getDisplayedPhotoName(record);
   const stickerPlacements = record.decoratedPhotoUri === null ? [] : (record.stickerPlacements ?? null);
   const { data: size, isLoading, isError } = useImageSize(fileName);
   const photo = fileName === null || size === undefined ? null : { ...size, fileName, stickerPlacements };

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fitFontSize } from '@/lib/fontFit';
-import { cropPhoto, fitInside } from '@/lib/photoCrop';
+import { fitInside } from '@/lib/geometry';
+import { cropPhoto } from '@/lib/photoCrop';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';
