@@ -57,6 +57,17 @@ test('acceptance 7: 1500 mg of caffeine blocks the save with a range error', asy
   expect(await app.readRecords()).toEqual([]);
 });
 
+test('Save scrolls to an invalid amount that is off screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.open();
+  await openPresetForm(page, 'Latte');
+  await getField(page, 'Caffeine').fill('1500');
+  await getButton(page, 'Latte').scrollIntoViewIfNeeded();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Must be between 0 and 1,000')).toBeInViewport();
+});
+
 test('a logged cup is still there after a restart', async ({ app, page }) => {
   await app.open();
   await logPreset(page, 'Espresso');

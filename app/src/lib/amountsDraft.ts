@@ -14,7 +14,9 @@ import {
 import { toDecimalText } from './decimal';
 import type { FieldResults } from './validation';
 
-export type Amounts = Pick<CoffeeRecord, 'cupSizeMl' | 'caffeineMg' | 'sugarG' | 'priceMinor'>;
+export const AMOUNT_FIELDS = ['cupSizeMl', 'caffeineMg', 'sugarG', 'priceMinor'] as const;
+
+export type Amounts = Pick<CoffeeRecord, (typeof AMOUNT_FIELDS)[number]>;
 
 /** A price of 0 becomes a blank field. */
 export function toAmountsDraft(amounts: Amounts, currency: string, format: InputFormat): AmountsDraft {

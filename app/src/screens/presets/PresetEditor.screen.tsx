@@ -8,17 +8,17 @@ import { AmountFields } from '@/components/form/AmountFields';
 import { DrinkNameField } from '@/components/form/DrinkNameField';
 import { HeaderButton } from '@/components/HeaderButton';
 import { Text } from '@/components/Text';
+import { useIssueScroll } from '@/hooks/useIssueScroll';
 import { MainLayout } from '@/layouts/Main.layout';
 import type { StackScreenProps } from '@/types/navigation.types';
 
 import { DeletePresetButton } from './components/DeletePresetButton';
 import { StickerSlot } from './components/StickerSlot';
-import { useIssueScroll } from './hooks/useIssueScroll';
 import { usePresetEditor } from './hooks/usePresetEditor';
 
 export function PresetEditorScreen({ route }: StackScreenProps<'PresetEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { scrollViewRef, handleTopSectionLayout, scrollToIssue } = useIssueScroll();
+  const { scrollViewRef, handleTopSectionLayout, scrollToIssue } = useIssueScroll(['name']);
   const { preset, draft, issues, upload, ...editor } = usePresetEditor(route.params.presetId, scrollToIssue);
   const isNew = route.params.presetId === undefined;
 

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AmountFields } from '@/components/form/AmountFields';
 import { DrinkNameField } from '@/components/form/DrinkNameField';
 import { TextField } from '@/components/form/TextField';
 import { HeaderButton } from '@/components/HeaderButton';
+import { useIssueScroll } from '@/hooks/useIssueScroll';
 import { MainLayout } from '@/layouts/Main.layout';
 import type { StackScreenProps } from '@/types/navigation.types';
 
@@ -18,7 +20,11 @@ import { useRecordPhoto } from './hooks/useRecordPhoto';
 
 export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
   const { t } = useTranslation();
-  const { draft, issues, scrollViewRef, ...form } = useRecordForm(route.params);
+  const { scrollViewRef, handleTopSectionLayout, scrollToIssue } = useIssueScroll([
+    'drinkName',
+    'consumedAt',
+  ]);
+  const { draft, issues, ...form } = useRecordForm(route.params, scrollToIssue);
   const photoEditor = useRecordPhoto(draft, form.editDraft);
   const isPickingPhoto = photoEditor.picker.activeSource !== null;
 
@@ -31,14 +37,16 @@ export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
       }
       scrollViewRef={scrollViewRef}
     >
-      <PresetChips selectedPresetId={draft.presetId} onSelect={form.applyPreset} />
-      <DrinkNameField
-        placeholder={t('record.drinkNamePlaceholder')}
-        value={draft.drinkName}
-        issue={issues.drinkName}
-        onChangeText={(drinkName) => form.editDraft({ drinkName })}
-      />
-      <TimeField consumedAt={draft.consumedAt} issue={issues.consumedAt} onChange={form.editDraft} />
+      <View onLayout={handleTopSectionLayout} className="-mx-4 gap-3 px-4">
+        <PresetChips selectedPresetId={draft.presetId} onSelect={form.applyPreset} />
+        <DrinkNameField
+          placeholder={t('record.drinkNamePlaceholder')}
+          value={draft.drinkName}
+          issue={issues.drinkName}
+          onChangeText={(drinkName) => form.editDraft({ drinkName })}
+        />
+        <TimeField consumedAt={draft.consumedAt} issue={issues.consumedAt} onChange={form.editDraft} />
+      </View>
       <AmountFields draft={draft} issues={issues} onEdit={form.editAmounts} />
       <CaffeineImpact draft={draft} />
       <TextField

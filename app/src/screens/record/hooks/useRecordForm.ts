@@ -1,5 +1,5 @@
-import { type RefObject, useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useLocale } from '@/contexts/useLocale';
 import { useServices } from '@/contexts/useServices';
@@ -21,7 +21,6 @@ interface RecordForm {
   draft: RecordDraft;
   /** Empty until the first attempt to save, and current from then on. */
   issues: RecordIssues;
-  scrollViewRef: RefObject<ScrollView | null>;
   editDraft: (edit: Partial<RecordDraft>) => void;
   editAmounts: (edit: Partial<AmountsDraft>) => void;
   applyPreset: (preset: Preset) => void;
@@ -31,13 +30,15 @@ interface RecordForm {
   closeForm: () => void;
 }
 
-export function useRecordForm(source: RecordFormSource): RecordForm {
+export function useRecordForm(
+  source: RecordFormSource,
+  onInvalid: (issues: RecordIssues) => void,
+): RecordForm {
   const services = useServices();
   const { inputFormat } = useLocale();
   const nowMs = useNowMs();
   const getPresetName = usePresetName();
   const tryWrite = useTryWrite();
-  const scrollViewRef = useRef<ScrollView>(null);
   const isSavedRef = useRef(false);
 
   const initialDraft = useInitialDraft(source);
@@ -67,7 +68,7 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
     Keyboard.dismiss();
     if (parsed.ok) return parsed.value;
     setShouldShowIssues(true);
-    if (parsed.error.drinkName ?? parsed.error.consumedAt) scrollViewRef.current?.scrollTo({ y: 0 });
+    onInvalid(parsed.error);
     return null;
   }
 
@@ -85,7 +86,6 @@ export function useRecordForm(source: RecordFormSource): RecordForm {
   return {
     draft,
     issues,
-    scrollViewRef,
     editDraft,
     editAmounts,
     applyPreset,
