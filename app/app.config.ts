@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 
 import english from './locales/en.json';
 import { version } from './package.json';
@@ -84,4 +85,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Moves Hermes's debug information out of the iOS release bundle, as Android builds do by default. */
+function withReleaseSourceMap(baseConfig: ExpoConfig): ExpoConfig {
+  return withXcodeProject(baseConfig, (xcodeConfig) => {
+    xcodeConfig.modResults.addBuildProperty(
+      'SOURCEMAP_FILE',
+      '"$(DERIVED_FILE_DIR)/main.jsbundle.map"',
+      'Release',
+    );
+    return xcodeConfig;
+  });
+}
+
+export default withReleaseSourceMap(config);

@@ -164,6 +164,12 @@ describe('the iOS project', () => {
     expect(readPlist('Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
   });
 
+  test('writes a source map in release builds', () => {
+    expect(readSourceFile('../Cupfolio.xcodeproj/project.pbxproj')).toContain(
+      'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";',
+    );
+  });
+
   test('declares no tracking and no collected data', () => {
     expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
       NSPrivacyTracking: false,
