@@ -1,5 +1,5 @@
 import { findBuiltInPreset, hasBuiltInName } from './builtInPresets';
-import { hasPresetValues, parsePresetDraft, toPresetDraft } from './presetDraft';
+import { applyPresetChanges, hasPresetValues, parsePresetDraft, toPresetDraft } from './presetDraft';
 
 const GREEN_TEA = findBuiltInPreset('green-tea');
 const GERMAN_FORMAT = {
@@ -65,4 +65,17 @@ it('reports the issue of every invalid field', () => {
 it('changes nothing when an unedited draft in fluid ounces is parsed', () => {
   const format = { ...GERMAN_FORMAT, inputFormat: { ...GERMAN_FORMAT.inputFormat, volumeUnit: 'flOz' } };
   expect(hasPresetValues(GREEN_TEA, parseEditedDraft({}, GREEN_TEA, format).value)).toBe(true);
+});
+
+describe('amountsUpdatedAt', () => {
+  const NOW = '2027-01-13T14:45:00.000Z';
+
+  it.each(['defaultSizeMl', 'caffeineMg', 'sugarG'])('is set by a change of %s', (field) => {
+    expect(applyPresetChanges(GREEN_TEA, { [field]: 50 }, Date.parse(NOW)).amountsUpdatedAt).toBe(NOW);
+  });
+
+  it('is not set by a change of the price', () => {
+    const changes = parseEditedDraft({ priceText: '3' }).value;
+    expect(applyPresetChanges(GREEN_TEA, changes, Date.parse(NOW)).amountsUpdatedAt).toBeUndefined();
+  });
 });

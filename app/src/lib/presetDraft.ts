@@ -70,3 +70,10 @@ export function parsePresetDraft(
 export function hasPresetValues(preset: Preset, changes: Partial<Preset>): boolean {
   return (Object.keys(changes) as (keyof Preset)[]).every((field) => preset[field] === changes[field]);
 }
+
+export function applyPresetChanges(preset: Preset, changes: Partial<Preset>, nowMs: number): Preset {
+  const changedPreset = { ...preset, ...changes };
+  const { defaultSizeMl, caffeineMg, sugarG } = changedPreset;
+  if (hasPresetValues(preset, { defaultSizeMl, caffeineMg, sugarG })) return changedPreset;
+  return { ...changedPreset, amountsUpdatedAt: new Date(nowMs).toISOString() };
+}

@@ -38,15 +38,13 @@ export function rankUsualCandidates(
   presets: readonly NamedPreset[],
 ): UsualCandidate[] {
   // The name identifies a drink: "Oat latte" is not "Latte", although both may come from one preset.
-  const presetsByName = new Map<string, NamedPreset>();
-  for (const preset of presets) {
-    presetsByName.set(normalizeSearchText(preset.name), preset);
-    presetsByName.set(normalizeSearchText(preset.displayName), preset);
-  }
+  const presetsByName = groupByKey(presets, ({ name }) => normalizeSearchText(name));
+  const presetsByDisplayName = groupByKey(presets, ({ displayName }) => normalizeSearchText(displayName));
 
   function identifyDrink(record: CoffeeRecord): { key: string; preset: NamedPreset | undefined } {
     const name = normalizeSearchText(record.drinkName);
-    const preset = presetsByName.get(name);
+    const matches = [...(presetsByDisplayName.get(name) ?? []), ...(presetsByName.get(name) ?? [])];
+    const preset = matches.find(({ id }) => id === record.presetId) ?? matches[0];
     return { key: preset === undefined ? `name:${name}` : preset.id, preset };
   }
 
@@ -79,11 +77,11 @@ function scalePresetAmounts(preset: Preset, sizeMl: number): Amounts | null {
   return caffeineMg <= CAFFEINE_MG_RANGE.max && sugarG <= SUGAR_G_RANGE.max ? { caffeineMg, sugarG } : null;
 }
 
-/** Returns the amounts most often logged. An edit of the preset overrides those logged before it. */
+/** Returns the amounts most often logged. An edit of the preset's amounts overrides those logged before it. */
 function getUsualAmounts(records: RecordGroup, preset: Preset | undefined): Amounts {
-  const editedAtMs = preset === undefined ? -Infinity : Date.parse(preset.updatedAt);
+  const editedAtMs = preset?.amountsUpdatedAt ? Date.parse(preset.amountsUpdatedAt) : -Infinity;
   const [amountRecords] = groupByFrequency(
-    records.filter(({ updatedAt }) => Date.parse(updatedAt) >= editedAtMs),
+    records.filter(({ createdAt }) => Date.parse(createdAt) >= editedAtMs),
     ({ caffeineMg, sugarG }) => `${caffeineMg} ${sugarG}`,
   );
   const presetAmounts = preset && scalePresetAmounts(preset, records[0].cupSizeMl);

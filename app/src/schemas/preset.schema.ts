@@ -19,6 +19,8 @@ export const presetSchema = z.object({
   defaultSizeMl: sizeMlSchema,
   caffeineMg: caffeineMgSchema,
   sugarG: sugarGSchema,
+  /** The last edit of the size, caffeine or sugar. `updatedAt` also changes with the order or the sticker. */
+  amountsUpdatedAt: z.optional(timestampSchema),
   priceMinor: z.nullable(priceMinorSchema),
   /** The currency of `priceMinor`. */
   currency: z.optional(currencySchema),

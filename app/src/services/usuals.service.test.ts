@@ -103,13 +103,31 @@ describe('values', () => {
 
   test('follows a later correction of the preset', () => {
     logCups(3, { cupSizeMl: 180, caffeineMg: 64.8 });
-    const latte = { caffeineMg: 200, updatedAt: '2027-01-12T00:00:00Z' };
+    const latte = { caffeineMg: 200, amountsUpdatedAt: '2027-01-12T00:00:00Z' };
     expect(showUsuals({ presetChanges: { latte } })[0]).toMatchObject({ cupSizeMl: 180, caffeineMg: 100 });
+  });
+
+  test('keeps a correction of the preset when an earlier record is edited', () => {
+    logCups(1, { notes: 'Edited later', updatedAt: '2027-01-13T00:00:00Z' });
+    const latte = { caffeineMg: 200, amountsUpdatedAt: '2027-01-12T00:00:00Z' };
+    expect(showUsuals({ presetChanges: { latte } })[0].caffeineMg).toBe(200);
+  });
+
+  test('keeps the logged amounts when the preset was only moved', () => {
+    logCups(3, { caffeineMg: 225 });
+    const latte = { sortOrder: -1, updatedAt: '2027-01-12T00:00:00Z' };
+    expect(showUsuals({ presetChanges: { latte } })[0].caffeineMg).toBe(225);
+  });
+
+  test('ignores the amounts of another preset with the same name', () => {
+    logCups(3);
+    const mocha = { name: 'Latte', displayName: 'Latte', amountsUpdatedAt: '2027-01-12T00:00:00Z' };
+    expect(showUsuals({ presetChanges: { mocha } })[0].caffeineMg).toBe(129.6);
   });
 
   test('keeps the logged amounts when the corrected preset scales past the limit', () => {
     logCups(3);
-    const latte = { defaultSizeMl: 30, updatedAt: '2027-01-12T00:00:00Z' };
+    const latte = { defaultSizeMl: 30, amountsUpdatedAt: '2027-01-12T00:00:00Z' };
     expect(showUsuals({ presetChanges: { latte } })[0].caffeineMg).toBe(129.6);
   });
 });

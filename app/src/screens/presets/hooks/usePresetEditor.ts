@@ -8,7 +8,13 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePresetName } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
 import { findBuiltInPreset } from '@/lib/builtInPresets';
-import { hasPresetValues, parsePresetDraft, type PresetIssues, toPresetDraft } from '@/lib/presetDraft';
+import {
+  applyPresetChanges,
+  hasPresetValues,
+  parsePresetDraft,
+  type PresetIssues,
+  toPresetDraft,
+} from '@/lib/presetDraft';
 import type { Preset } from '@/schemas/preset.schema';
 import type { PresetDraft } from '@/schemas/presetDraft.schema';
 import { readPendingUpload } from '@/services/pendingUpload.service';
@@ -78,8 +84,13 @@ export function usePresetEditor(
     const changes = { ...parsed.value, ...sticker.changes };
     // An unchanged preset keeps its `updatedAt`, so it cannot win a merge against a real edit.
     const isUnchanged = hasPresetValues(preset, changes);
-    if (isUnchanged || tryWrite(() => savePreset(services, { ...preset, ...changes }, Date.now())))
-      closeEditor();
+    const isSaved =
+      isUnchanged ||
+      tryWrite(() => {
+        const nowMs = Date.now();
+        savePreset(services, applyPresetChanges(preset, changes, nowMs), nowMs);
+      });
+    if (isSaved) closeEditor();
   }
 
   return {
