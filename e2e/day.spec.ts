@@ -36,6 +36,36 @@ test('Delete on the edit form returns to the day without the record', async ({ a
   await expect(page.getByRole('group', { name: 'Cups, 0' })).toBeVisible();
 });
 
+test('swiping a row closes the row that was open', async ({ app, page }) => {
+  await app.open({ records: [{}, { drinkName: 'Mocha' }] });
+  await getCalendarDay(page, 'January 13').click();
+  await app.touch.swipe(getRow(page, 'Latte'), { x: -150 });
+  await app.touch.swipe(getRow(page, 'Mocha'), { x: -150 });
+
+  await expect(getRow(page, 'Latte')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Delete')).toHaveCount(1);
+});
+
+test('a double tap on Log again on the edit form logs one cup', async ({ app, page }) => {
+  await app.open({ records: [{}] });
+  await openRecord(page);
+  await getButton(page, 'Delete').evaluate((button) => button.scrollIntoView());
+  const { x, y, width, height } = await getButton(page, 'Log again').boundingBox();
+  const tapButton = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
+
+  await tapButton();
+  await getButton(page, 'Undo').waitFor();
+  await tapButton();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('group', { name: 'Cups, 2' })).toBeVisible();
+});
+
+test('the edit form scrolls to the chip of the record’s preset', async ({ app, page }) => {
+  await app.open({ records: [{ drinkName: 'Green tea', presetId: 'green-tea' }] });
+  await openRecord(page, 'Green tea');
+  await expect(getButton(page, 'Green tea')).toBeInViewport({ ratio: 1 });
+});
+
 test('a toast does not block the screen behind it', async ({ app, page }) => {
   await app.open({ records: [{}] });
   await getCalendarDay(page, 'January 13').click();

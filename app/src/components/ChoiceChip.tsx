@@ -1,5 +1,6 @@
 import { Chip } from 'heroui-native/chip';
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { Text } from './Text';
@@ -12,7 +13,7 @@ const getChipClasses = tv({
   },
 });
 
-interface ChoiceChipProps {
+interface ChoiceChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   /** Makes the chip a toggle button. */
@@ -20,7 +21,7 @@ interface ChoiceChipProps {
   leading?: ReactNode;
 }
 
-export function ChoiceChip({ label, onPress, isSelected, leading }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({ label, onPress, isSelected, leading, onLayout }: ChoiceChipProps): ReactNode {
   return (
     <Chip
       role="button"
@@ -28,6 +29,7 @@ export function ChoiceChip({ label, onPress, isSelected, leading }: ChoiceChipPr
       aria-pressed={isSelected}
       variant="tertiary"
       onPress={() => onPress()}
+      onLayout={onLayout}
       className={getChipClasses({ isSelected: isSelected === true, hasLeading: Boolean(leading) })}
     >
       {leading}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { UnreadableDataNotice } from '@/components/UnreadableDataNotice';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -15,6 +15,7 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactNode {
   const { date } = route.params;
   const { formatDay } = useFormatter();
   const { records, hasUnreadableData, canAddRecord } = useDay(date);
+  const [lastSwipedId, setLastSwipedId] = useState<string | null>(null);
 
   return (
     <MainLayout
@@ -24,7 +25,12 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactNode {
       {hasUnreadableData && <UnreadableDataNotice isPersistent />}
       <DayTotals records={records} />
       {records.map((record) => (
-        <SwipeableRecordRow key={record.id} record={record} />
+        <SwipeableRecordRow
+          key={record.id}
+          record={record}
+          isLastSwiped={record.id === lastSwipedId}
+          onSwipeStart={setLastSwipedId}
+        />
       ))}
       {records.length === 0 && !hasUnreadableData && <EmptyDay date={date} />}
     </MainLayout>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -9,12 +9,32 @@ import type { CoffeeRecord } from '@/schemas/record.schema';
 import { type RecordAction, useRecordActions } from '../hooks/useRecordActions';
 import { SWIPE_ACTION_WIDTH, SwipeAction } from './SwipeAction';
 
+interface SwipeableRecordRowProps {
+  record: CoffeeRecord;
+  /** The row closes when this becomes false, so that only one row is open at a time. */
+  isLastSwiped: boolean;
+  onSwipeStart: (recordId: string) => void;
+}
+
 /** The buttons are mounted only while the row is swiped. A screen reader gets them as actions of the row. */
-export function SwipeableRecordRow({ record }: { record: CoffeeRecord }): ReactNode {
+export function SwipeableRecordRow({
+  record,
+  isLastSwiped,
+  onSwipeStart,
+}: SwipeableRecordRowProps): ReactNode {
   const navigation = useNavigation();
   const actions = useRecordActions(record);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+
+  useEffect(() => {
+    if (isSwiped && !isLastSwiped) swipeableRef.current?.close();
+  }, [isSwiped, isLastSwiped]);
+
+  function handleSwipeStart(): void {
+    setIsSwiped(true);
+    onSwipeStart(record.id);
+  }
 
   function handleRowPress(): void {
     if (!isSwiped) navigation.navigate('Record', { mode: 'edit', record });
@@ -42,8 +62,8 @@ export function SwipeableRecordRow({ record }: { record: CoffeeRecord }): ReactN
       renderRightActions={renderActions}
       rightThreshold={40}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableWillOpen={handleSwipeStart}
       onSwipeableClose={() => setIsSwiped(false)}
     >
       <RecordRow

@@ -44,18 +44,19 @@ export function StoredRecordActions({
 
   return (
     <View className="mt-2 flex-row flex-wrap gap-2">
-      <Button
-        variant="tertiary"
-        icon={Share}
-        label={t('record.shareCard')}
-        onPress={handleSharePress}
-        className="max-w-full grow"
-      />
+      {/* On the left, so that the second tap of a double tap misses the Undo of the toast that covers it. */}
       <Button
         variant="tertiary"
         icon={Repeat}
         label={t('record.logAgain')}
         onPress={handleLogAgainPress}
+        className="max-w-full grow"
+      />
+      <Button
+        variant="tertiary"
+        icon={Share}
+        label={t('record.shareCard')}
+        onPress={handleSharePress}
         className="max-w-full grow"
       />
       <Button
