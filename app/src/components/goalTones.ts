@@ -1,5 +1,10 @@
-import type { GoalLevel } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/goal';
 
 import type { Tone } from './Text';
 
-export const GOAL_TONES: Record<GoalLevel, Tone> = { under: 'accent', over: 'warning', farOver: 'danger' };
+export const GOAL_TONES: Record<GoalStatus, Tone> = {
+  under: 'accent',
+  reached: 'warning',
+  over: 'warning',
+  farOver: 'danger',
+};

@@ -21,6 +21,10 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
+export function containsDate({ startDate, endDate }: DateRange, date: LocalDate): boolean {
+  return date >= startDate && date <= endDate;
+}
+
 export function countDays({ startDate, endDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
@@ -69,6 +73,6 @@ export function listMonthWeeks(date: LocalDate, weekStartsOn: Weekday): (LocalDa
   const cells = listDates({
     startDate: getWeekRange(month.startDate, weekStartsOn).startDate,
     endDate: getWeekRange(month.endDate, weekStartsOn).endDate,
-  }).map((cell) => (cell >= month.startDate && cell <= month.endDate ? cell : null));
+  }).map((cell) => (containsDate(month, cell) ? cell : null));
   return Array.from({ length: cells.length / 7 }, (_, index) => cells.slice(index * 7, index * 7 + 7));
 }

@@ -1,4 +1,4 @@
-import { getGoalLevel, getGoalPercent } from './goal';
+import { getGoalPercent, getGoalStatus } from './goal';
 
 it.each([
   [226, 400, 56],
@@ -11,9 +11,10 @@ it.each([
 
 it.each([
   [399.9, 'under'],
-  [400, 'over'],
+  [400, 'reached'],
+  [400.1, 'over'],
   [599.9, 'over'],
   [600, 'farOver'],
 ])('classifies %d of 400 mg as %s', (caffeineMg, expected) => {
-  expect(getGoalLevel(caffeineMg, 400)).toBe(expected);
+  expect(getGoalStatus(caffeineMg, 400)).toBe(expected);
 });

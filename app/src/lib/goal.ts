@@ -1,4 +1,4 @@
-export type GoalLevel = 'under' | 'over' | 'farOver';
+export type GoalStatus = 'under' | 'reached' | 'over' | 'farOver';
 
 /** Rounds down, so the result is never 100 while `caffeineMg` is under the goal. */
 export function getGoalPercent(caffeineMg: number, goalMg: number): number {
@@ -6,7 +6,8 @@ export function getGoalPercent(caffeineMg: number, goalMg: number): number {
   return Math.floor((caffeineTenths * 10) / goalMg);
 }
 
-export function getGoalLevel(caffeineMg: number, goalMg: number): GoalLevel {
+export function getGoalStatus(caffeineMg: number, goalMg: number): GoalStatus {
+  if (caffeineMg === goalMg) return 'reached';
   const percent = getGoalPercent(caffeineMg, goalMg);
   if (percent >= 150) return 'farOver';
   return percent >= 100 ? 'over' : 'under';

@@ -1,7 +1,7 @@
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { DateRange, LocalDate, PeriodUnit } from '@/types/time.types';
 
-import { countDays, getMonthRange, listDates, shiftDate, shiftPeriod } from './dates';
+import { containsDate, countDays, getMonthRange, listDates, shiftDate, shiftPeriod } from './dates';
 import { groupByKey } from './grouping';
 import { sumRecords, type Totals } from './totals';
 
@@ -56,10 +56,6 @@ export function getComparisonRange(unit: PeriodUnit, range: DateRange, today: Lo
     startDate: shiftPeriod(unit, range.startDate, -1),
     endDate: containsDate(range, today) ? shiftPeriod(unit, today, -1) : shiftDate(range.startDate, -1),
   };
-}
-
-export function containsDate({ startDate, endDate }: DateRange, date: LocalDate): boolean {
-  return date >= startDate && date <= endDate;
 }
 
 /** Counts the elapsed days with at most `goalMg`, days without records included. */

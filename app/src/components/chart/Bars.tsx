@@ -2,7 +2,7 @@ import { useThemeColor } from 'heroui-native/hooks';
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
-import type { GoalLevel } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/goal';
 
 import { GOAL_TONES } from '../goalTones';
 import { ReferenceLine } from './ReferenceLine';
@@ -14,7 +14,7 @@ const TOP_PADDING = 6;
 
 export interface Bar {
   value: number;
-  goalLevel?: GoalLevel;
+  goalStatus?: GoalStatus;
 }
 
 interface BarsProps {
@@ -35,7 +35,7 @@ export function Bars({ bars, width, height, referenceValue, selectedIndex }: Bar
     GOAL_TONES.over,
     GOAL_TONES.farOver,
   ]);
-  const colorsByLevel = { under, over, farOver };
+  const colorsByStatus = { under, reached: over, over, farOver };
   const slotWidth = width / bars.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const maxValue = Math.max(referenceValue ?? 0, ...bars.map(({ value }) => value));
@@ -43,7 +43,7 @@ export function Bars({ bars, width, height, referenceValue, selectedIndex }: Bar
 
   return (
     <>
-      {bars.map(({ value, goalLevel = 'under' }, index) => {
+      {bars.map(({ value, goalStatus = 'under' }, index) => {
         const barHeight = Math.max(toHeight(value), MIN_BAR_HEIGHT);
         return (
           <Rect
@@ -53,7 +53,7 @@ export function Bars({ bars, width, height, referenceValue, selectedIndex }: Bar
             width={barWidth}
             height={barHeight}
             rx={Math.min(MAX_CORNER_RADIUS, barWidth / 3, barHeight / 2)}
-            fill={value === 0 ? stubColor : colorsByLevel[goalLevel]}
+            fill={value === 0 ? stubColor : colorsByStatus[goalStatus]}
             opacity={selectedIndex === undefined || selectedIndex === index ? 1 : 0.35}
           />
         );

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { useSettings } from '@/contexts/useSettings';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getGoalLevel } from '@/lib/goal';
+import { getGoalStatus } from '@/lib/goal';
 import { sumRecords } from '@/lib/totals';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
@@ -31,7 +31,7 @@ export function DayTotals({ records }: { records: readonly CoffeeRecord[] }): Re
   const isSingleColumn = useIsSingleColumn();
   const orientation = isSingleColumn ? 'row' : 'column';
   const { cupCount, caffeineMg, sugarG, spend } = sumRecords(records);
-  const goalLevel = getGoalLevel(caffeineMg, goalMg);
+  const goalStatus = getGoalStatus(caffeineMg, goalMg);
 
   return (
     <>
@@ -49,7 +49,7 @@ export function DayTotals({ records }: { records: readonly CoffeeRecord[] }): Re
           icon={Zap}
           label={t('common.caffeine')}
           values={[formatCaffeine(caffeineMg)]}
-          tone={goalLevel === 'under' ? 'foreground' : GOAL_TONES[goalLevel]}
+          tone={goalStatus === 'under' ? 'foreground' : GOAL_TONES[goalStatus]}
         />
         <Metric
           orientation={orientation}

@@ -10,7 +10,7 @@ import { useSettings } from '@/contexts/useSettings';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
 import { clampNumber } from '@/lib/geometry';
-import { getGoalLevel, getGoalPercent } from '@/lib/goal';
+import { getGoalPercent, getGoalStatus } from '@/lib/goal';
 
 const DIAMETER = 144;
 const STROKE_WIDTH = 15;
@@ -37,15 +37,15 @@ export function CaffeineRing({ caffeineMg }: { caffeineMg: number }): ReactNode 
   const { formatCaffeine, formatNumber, formatPercent } = useFormatter();
   const goalMg = useSettings().dailyCaffeineGoalMg;
   const scale = clampNumber(useSystemSettings().fontScale, 1, MAX_DENSE_FONT_SCALE);
-  const level = getGoalLevel(caffeineMg, goalMg);
-  const tone = GOAL_TONES[level];
+  const status = getGoalStatus(caffeineMg, goalMg);
+  const tone = GOAL_TONES[status];
   const [trackColor, fillColor] = useThemeColor(['default', tone]);
 
   const caffeine = formatNumber(caffeineMg);
   const goal = formatCaffeine(goalMg);
   const percent = formatPercent(getGoalPercent(caffeineMg, goalMg));
-  const status = level === 'under' ? null : t(`home.ring.${caffeineMg === goalMg ? 'reached' : level}`);
-  const label = [t('home.ring.label', { caffeine, goal, percent }), status].filter(Boolean).join(', ');
+  const statusText = status === 'under' ? null : t(`home.ring.${status}`);
+  const label = [t('home.ring.label', { caffeine, goal, percent }), statusText].filter(Boolean).join(', ');
 
   return (
     <View accessible role="img" aria-label={label} style={{ width: DIAMETER * scale }}>
@@ -62,15 +62,15 @@ export function CaffeineRing({ caffeineMg }: { caffeineMg: number }): ReactNode 
         </View>
         <DenseText
           size="sm"
-          tone={level === 'under' ? 'foreground' : tone}
+          tone={status === 'under' ? 'foreground' : tone}
           className="absolute inset-x-0 bottom-1 text-center font-bold"
         >
           {percent}
         </DenseText>
       </View>
-      {status !== null && (
+      {statusText !== null && (
         <DenseText size="xs" tone={tone} className="text-center font-semibold">
-          {status}
+          {statusText}
         </DenseText>
       )}
     </View>

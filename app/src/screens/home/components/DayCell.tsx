@@ -2,12 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DenseText } from '@/components/Text';
-import type { GoalLevel } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/goal';
 import type { LocalDate } from '@/types/time.types';
 
 /** A day at or over the goal differs in shape as well as in color. */
-const DOT_CLASSES: Record<GoalLevel, string> = {
+const DOT_CLASSES: Record<GoalStatus, string> = {
   under: 'rounded-full bg-accent',
+  reached: 'rotate-45 rounded-xs bg-warning',
   over: 'rotate-45 rounded-xs bg-warning',
   farOver: 'rounded-xs bg-danger',
 };
@@ -22,15 +23,15 @@ interface DayCellProps {
   date: LocalDate;
   today: LocalDate;
   cupCount: number;
-  goalLevel: GoalLevel;
+  goalStatus: GoalStatus;
   /** The texts come from functions, so that a write formats only those of the cell that changed. */
   getLabel: (date: LocalDate, cupCount: number) => string;
-  getHint: (goalLevel: GoalLevel) => string | undefined;
+  getHint: (goalStatus: GoalStatus) => string | undefined;
   onPress: (date: LocalDate) => void;
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
-  const { date, today, cupCount, goalLevel, getLabel, getHint, onPress } = props;
+  const { date, today, cupCount, goalStatus, getLabel, getHint, onPress } = props;
   const isToday = date === today;
   const dotSize = getDotSize(cupCount);
 
@@ -38,7 +39,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
     <Pressable
       role="button"
       aria-label={getLabel(date, cupCount)}
-      accessibilityHint={getHint(goalLevel)}
+      accessibilityHint={getHint(goalStatus)}
       accessibilityState={{ selected: isToday }}
       onPress={() => onPress(date)}
       className={isToday ? `${CELL_CLASSES} bg-default` : CELL_CLASSES}
@@ -48,7 +49,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactNode {
       </DenseText>
       <View className="h-3.5 justify-center">
         {cupCount > 0 && (
-          <View className={DOT_CLASSES[goalLevel]} style={{ width: dotSize, height: dotSize }} />
+          <View className={DOT_CLASSES[goalStatus]} style={{ width: dotSize, height: dotSize }} />
         )}
       </View>
     </Pressable>

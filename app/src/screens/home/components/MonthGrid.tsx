@@ -9,7 +9,7 @@ import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getWeekRange, listDates, listMonthWeeks } from '@/lib/dates';
-import { getGoalLevel, type GoalLevel } from '@/lib/goal';
+import { getGoalStatus, type GoalStatus } from '@/lib/goal';
 import { sumRecords } from '@/lib/totals';
 import type { DateRange, LocalDate } from '@/types/time.types';
 
@@ -31,21 +31,21 @@ export function MonthGrid({ range }: { range: DateRange }): ReactNode {
     return `${formatDate(date, 'long')}, ${t('common.cupCount', { count: cupCount })}`;
   }
 
-  function getHint(goalLevel: GoalLevel): string | undefined {
-    return goalLevel === 'under' ? undefined : t(`home.ring.${goalLevel}`);
+  function getHint(goalStatus: GoalStatus): string | undefined {
+    return goalStatus === 'under' ? undefined : t(`home.ring.${goalStatus}`);
   }
 
   function renderCell(date: LocalDate | null, columnIndex: number): ReactNode {
     if (date === null) return <View key={columnIndex} className="flex-1" />;
     const { cupCount, caffeineMg } = sumRecords(recordsByDate.get(date) ?? []);
-    const goalLevel = getGoalLevel(caffeineMg, dailyCaffeineGoalMg);
+    const goalStatus = getGoalStatus(caffeineMg, dailyCaffeineGoalMg);
     return (
       <DayCell
         key={columnIndex}
         date={date}
         today={today}
         cupCount={cupCount}
-        goalLevel={goalLevel}
+        goalStatus={goalStatus}
         getLabel={getLabel}
         getHint={getHint}
         onPress={openDay}

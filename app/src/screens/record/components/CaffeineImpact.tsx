@@ -14,7 +14,7 @@ import { useDayRecords } from '@/hooks/useDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { parseNumberInput } from '@/lib/amountInput';
 import { addDose, getBedtimeLevelMg, roundLevelMg, toDose } from '@/lib/bedtime';
-import { getGoalLevel, getGoalPercent } from '@/lib/goal';
+import { getGoalPercent, getGoalStatus } from '@/lib/goal';
 import { sumRecords } from '@/lib/totals';
 import type { RecordDraft } from '@/schemas/draft.schema';
 import { caffeineMgSchema } from '@/schemas/fields.schema';
@@ -41,7 +41,7 @@ function ImpactLine({ id, consumedAt, localDate, caffeineMg }: ImpactLineProps):
   return (
     <View className="flex-row gap-2 px-1">
       <View className="pt-0.5">
-        <Icon icon={Zap} color={GOAL_TONES[getGoalLevel(dayTotalMg, dailyCaffeineGoalMg)]} size={16} />
+        <Icon icon={Zap} color={GOAL_TONES[getGoalStatus(dayTotalMg, dailyCaffeineGoalMg)]} size={16} />
       </View>
       <Text variant="detail" tone="muted" className="flex-1">
         {sentence}

@@ -4,10 +4,11 @@ import type { Bar } from '@/components/chart/Bars';
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
+import { containsDate } from '@/lib/dates';
 import { capitalizeFirstLetter } from '@/lib/formatter';
-import { getGoalLevel } from '@/lib/goal';
+import { getGoalStatus } from '@/lib/goal';
 import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/measures';
-import { containsDate, type PeriodSummary, summarizeSubperiods } from '@/lib/periodSummary';
+import { type PeriodSummary, summarizeSubperiods } from '@/lib/periodSummary';
 import type { LocalDate, PeriodUnit } from '@/types/time.types';
 
 import type { PeriodData } from './usePeriodData';
@@ -51,13 +52,13 @@ export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Meas
     const { range, totals } = summary;
     const value = isMonthly ? getDailyAverage(summary, measure) : getMeasureValue(totals, measure);
     const amount = formatMeasure(value, measure);
-    const goalLevel = hasGoal ? getGoalLevel(value ?? 0, goalMg) : 'under';
+    const goalStatus = hasGoal ? getGoalStatus(value ?? 0, goalMg) : 'under';
     const valueParts = [isMonthly && value !== null ? t('stats.perDay', { amount }) : amount];
-    if (goalLevel !== 'under') valueParts.push(t(`home.ring.${value === goalMg ? 'reached' : goalLevel}`));
+    if (goalStatus !== 'under') valueParts.push(t(`home.ring.${goalStatus}`));
     return {
       ...summary,
       value: value ?? 0,
-      goalLevel,
+      goalStatus,
       title: isMonthly ? capitalizeFirstLetter(formatPeriod(range)) : formatDay(range.startDate, 'medium'),
       valueText: valueParts.join(', '),
       axisText: getAxisText(range.startDate, index),
