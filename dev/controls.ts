@@ -1,4 +1,4 @@
-import { leaveAndReturn } from './browser/appState';
+import { cycleAppState } from './browser/appState';
 import type { Disk } from './disk/disk';
 import type { Controls } from './preview.types';
 
@@ -39,5 +39,5 @@ export function applyControls(disk: Disk): void {
   const { fontScale, isDiskFull } = readControls();
   document.documentElement.style.fontSize = fontScale === 1 ? '' : `${fontScale * 100}%`;
   disk.database.isFull = isDiskFull;
-  leaveAndReturn();
+  cycleAppState();
 }

@@ -87,11 +87,11 @@ export function restartPhone({ disk }) {
 
 /** Returns the phone's data with each image's base64 in place of its file name, and whatever nothing refers to. */
 export function readState({ store, disk }) {
-  const leftovers = new Set([...disk.documents.keys(), ...disk.temporaryFiles.keys()]);
+  const orphanedNames = new Set([...disk.documents.keys(), ...disk.temporaryFiles.keys()]);
   const inlineImages = (value) =>
     JSON.parse(JSON.stringify(value), (key, fileName) => {
       if (!key.endsWith('Uri') || fileName === null) return fileName;
-      leftovers.delete(fileName);
+      orphanedNames.delete(fileName);
       return disk.documents.has(fileName)
         ? Buffer.from(disk.documents.get(fileName)).toString('base64')
         : 'missing';
@@ -102,7 +102,7 @@ export function readState({ store, disk }) {
     records: inlineImages(records).sort((first, second) => (first.id < second.id ? -1 : 1)),
     presets: inlineImages(readPresets(store)),
     settings: readSettings(store, SYSTEM_SETTINGS),
-    leftovers: [...leftovers, ...[...disk.values.keys()].filter((key) => !isCurrentKey(key))],
+    orphanedNames: [...orphanedNames, ...[...disk.values.keys()].filter((key) => !isCurrentKey(key))],
   };
 }
 

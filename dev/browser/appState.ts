@@ -5,7 +5,7 @@ export function setAppState(state: 'active' | 'background'): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-export function leaveAndReturn(): void {
+export function cycleAppState(): void {
   setAppState('background');
   setAppState('active');
 }

@@ -31,7 +31,7 @@ const WEEKEND_HABITS: Habit[] = [
   { time: '16:00', probability: 0.25, venue: 'home', presetIds: ['black-tea', 'decaf'] },
 ];
 
-/** Nothing is left to chance today, so that Home has cups to show. */
+/** Every `probability` is 1, so that Home has records to show. */
 export const TODAY_HABITS: Habit[] = [
   { time: '07:05', probability: 1, venue: 'home', presetIds: ['pour-over'] },
   { time: '09:10', probability: 1, venue: 'cafe', presetIds: ['latte'] },

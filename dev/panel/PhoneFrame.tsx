@@ -5,7 +5,7 @@ const SCREEN_SIZE = { width: 390, height: 844 };
 /** The bezel and the margin around it, above and below. */
 const VERTICAL_INSET = 48;
 
-/** An iframe gives the app a phone's window dimensions. In a low window the frame is scaled to fit. */
+/** An iframe gives the app a phone's window dimensions. In a short window the frame is scaled to fit. */
 export function PhoneFrame({ isRunning }: { isRunning: boolean }): ReactElement {
   const { height } = useWindowDimensions();
   const scale = Math.min(1, height / (SCREEN_SIZE.height + VERTICAL_INSET));

@@ -3,7 +3,7 @@ import { setRootBackgroundColor } from '@cupfolio/app/device/systemUi.device';
 
 import type { Device } from '@/types/device.types';
 
-import { leaveAndReturn } from '../browser/appState';
+import { cycleAppState } from '../browser/appState';
 import type { Disk } from '../disk/disk';
 import { trackTemporaryFile } from '../disk/temporaryFiles';
 import { countCall } from './callCounts';
@@ -32,7 +32,7 @@ export function createPreviewDevice({ storage, files }: Disk): Device {
     isOnline: isPreviewOnline,
     openSystemSettings: async () => {
       countCall('openSystemSettings');
-      leaveAndReturn();
+      cycleAppState();
     },
     setRootBackgroundColor,
     hideSplashScreen: () => document.documentElement.setAttribute('data-app-ready', ''),

@@ -12,7 +12,7 @@ describe('findComponents', () => {
     assert.equal(findComponents(mask, isSubject).length, 2);
   });
 
-  it('does not connect diagonal neighbours', () => {
+  it('does not connect diagonal neighbors', () => {
     const mask = drawMask(2, 2, (x, y) => (x === y ? 255 : 0));
     assert.deepEqual(findComponents(mask, isSubject), [[0], [3]]);
   });

@@ -24,7 +24,7 @@ describe('createMatte', () => {
 });
 
 describe('removeFringe', () => {
-  it('gives edge pixels the colour of the interior', () => {
+  it('gives edge pixels the color of the interior', () => {
     const image = createRowImage([GREEN, GREEN, GREEN, RED, RED]);
     const result = removeFringe(image, createRowMask([0, 128, 255, 255, 255]));
     assert.deepEqual(result, createRowImage([GREEN, RED, RED, RED, RED]));
@@ -35,7 +35,7 @@ describe('removeFringe', () => {
     assert.deepEqual(removeFringe(image, createRowMask([0, 128, 255, 128, 0])), image);
   });
 
-  it('ignores the hidden colour of transparent pixels', () => {
+  it('ignores the hidden color of transparent pixels', () => {
     const image = createRowImage([GREEN, GREEN, [0, 0, 255, 0], RED]);
     assert.deepEqual(getPixel(removeFringe(image, createRowMask([128, 255, 255, 255])), 0), RED);
   });
@@ -53,7 +53,7 @@ describe('applyMatte', () => {
     assert.deepEqual(getPixel(result, 0), [10, 20, 30, 20]);
   });
 
-  it('leaves no colour in a fully transparent pixel', () => {
+  it('leaves no color in a fully transparent pixel', () => {
     assertProperty(({ image, mask }) => {
       const result = applyMatte(image, mask);
       for (const [index, alpha] of getAlphas(result).entries()) {

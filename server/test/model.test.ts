@@ -36,7 +36,7 @@ describe('U²-Net', () => {
     assert.deepEqual(getPixel(422 - box.left, 240 - box.top), [0, 0, 0, 0]);
   });
 
-  it('leaves no fringe of background colour', { skip }, async () => {
+  it('leaves no fringe of background color', { skip }, async () => {
     const { pixels } = await extractMug();
     assert.equal(pixels.filter(([, green, , alpha]) => alpha > 0 && green > 110).length, 0);
   });

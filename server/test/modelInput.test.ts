@@ -5,7 +5,7 @@ import { chooseBackgroundColor, normalizePixels } from '../src/extraction/modelI
 import { createRowImage } from './support/masks';
 
 describe('normalizePixels', () => {
-  it('returns standardised planes, scaled by the brightest value', () => {
+  it('returns standardized planes, scaled by the brightest value', () => {
     const planes = normalizePixels(Uint8Array.of(100, 0, 50, 0, 100, 0));
     const rounded = [...planes].map((value) => Number(value.toFixed(2)));
     assert.deepEqual(rounded, [2.25, -2.12, -2.04, 2.43, 0.42, -1.8]);
@@ -21,7 +21,7 @@ describe('chooseBackgroundColor', () => {
     assert.equal(chooseBackgroundColor(createRowImage([[240, 240, 240, 255]])), 'black');
   });
 
-  it('ignores the colour of transparent pixels', () => {
+  it('ignores the color of transparent pixels', () => {
     const dark = [90, 90, 90, 255];
     const transparentWhite = [255, 255, 255, 0];
     assert.equal(chooseBackgroundColor(createRowImage([dark, transparentWhite])), 'white');

@@ -12,7 +12,7 @@ function createDiscPredictor(radius, getConfidence = () => 255) {
 }
 
 describe('extractSubject', () => {
-  it('leaves no background colour on the edge when the mask is slightly too large', async () => {
+  it('leaves no background color on the edge when the mask is slightly too large', async () => {
     const { png } = await extractSubject(discPng, createDiscPredictor(80.5));
     const { pixels } = await readPixels(png);
     const darkPixels = pixels.filter(([red, , , alpha]) => alpha > 0 && red < 230);

@@ -14,7 +14,7 @@ const MODEL_PATH = await writeStubModel();
 const drawOpaque = () => drawDisc({ color: '#ccc' }).removeAlpha();
 const drawTransparent = () => drawDisc({ color: '#ccc', background: 'none' });
 
-// The numbers are the bit depth and colour type of the PNG header.
+// The numbers are the bit depth and color type of the PNG header.
 const formats = [
   ['RGB', 8, 2, drawOpaque().png()],
   ['interlaced', 8, 2, drawOpaque().png({ progressive: true })],

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/contexts/useLocale';
-import { listCurrencies } from '@/lib/currencySearch';
+import { searchCurrencies } from '@/lib/currencySearch';
 import { capitalizeFirstLetter } from '@/lib/formatter';
 
 import { SearchField } from './form/SearchField';
@@ -35,7 +35,7 @@ export function CurrencyList({ currency, onSelect }: CurrencyListProps): ReactNo
         className="flex-1 overflow-hidden rounded-t-3xl bg-surface"
       >
         <FlashList
-          data={listCurrencies(query, firstCurrency, formatCurrencyName)}
+          data={searchCurrencies(query, firstCurrency, formatCurrencyName)}
           keyExtractor={(code) => code}
           renderItem={({ item: code }) => (
             <OptionRow

@@ -12,7 +12,7 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-/** The slab at the top of every screen. It extends under the status bar. */
+/** The surface at the top of every screen. It extends under the status bar. */
 export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (

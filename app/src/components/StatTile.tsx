@@ -12,7 +12,7 @@ import { Text, type Tone } from './Text';
 
 const CHANGE_ICONS = { increase: ArrowUpRight, decrease: ArrowDownRight, none: Equal };
 
-/** A difference from an earlier value. It has no color, because neither direction is a reward. */
+/** A difference from an earlier value. It has no color, because neither direction is better. */
 export interface StatChange {
   direction: keyof typeof CHANGE_ICONS;
   text: string;

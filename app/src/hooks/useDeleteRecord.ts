@@ -30,7 +30,7 @@ export function useDeleteRecord(): (record: CoffeeRecord) => Promise<boolean> {
     showToast({
       message: t('record.deleted', { name: record.drinkName }),
       action: { label: t('common.undo'), onPress: () => tryWrite((store) => saveRecord(store, record)) },
-      // After an Undo the images are referenced again, so this leaves them alone.
+      // After an Undo the images are referenced again, so this does not delete them.
       onHide: () => discardImages(services, listRecordImages(record)),
     });
     return true;

@@ -3,7 +3,7 @@ import { FRACTION_DIGITS_BY_CURRENCY } from '@/schemas/currency.schema';
 import { normalizeSearchText } from './searchText';
 
 /** Returns the codes that start with `query`, then those whose name contains it. */
-export function listCurrencies(
+export function searchCurrencies(
   query: string,
   firstCode: string,
   getName: (code: string) => string,

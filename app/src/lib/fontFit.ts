@@ -12,7 +12,7 @@ const MIN_FONT_SIZE = 10;
 /** The first code point of the scripts and emoji that are a full em wide. */
 const FIRST_WIDE_CODE_POINT = 0x2600;
 
-/** What stays on one line: a Chinese or Japanese character, or up to 32 other characters. */
+/** An unbreakable run: a Chinese or Japanese character, or up to 32 other characters. */
 const WORD_PATTERN = /([\u3000-\u9fff]|[^\s\u3000-\u9fff]{1,32})\s*/g;
 
 function estimateCharacterWidthEm(character: string): number {
@@ -21,7 +21,7 @@ function estimateCharacterWidthEm(character: string): number {
   return character === character.toLowerCase() ? 0.62 : 0.78;
 }
 
-/** Errs on the wide side for the bold system fonts. */
+/** Returns an upper estimate for the bold system fonts. */
 function estimateWidthEm(text: string): number {
   return Array.from(text, estimateCharacterWidthEm).reduce((sum, width) => sum + width, 0);
 }

@@ -47,7 +47,7 @@ function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions): 
   });
 }
 
-/** Creating an Intl formatter costs far more than using one, above all on Hermes. */
+/** Creating an Intl formatter costs far more than using one, especially on Hermes. */
 function cacheByOptions<Options, Format>(
   createFormat: (options: Options) => Format,
 ): (options: Options) => Format {

@@ -12,7 +12,7 @@ export interface HistoryFilter {
   terms: readonly string[];
 }
 
-/** A list item only refers to its data, so a long scroll retains no records. */
+/** A list item only refers to its data, so the item array retains no records. */
 export type HistoryItem =
   { type: 'header'; date: LocalDate } | { type: 'record'; date: LocalDate; recordId: string };
 

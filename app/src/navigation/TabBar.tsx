@@ -17,7 +17,7 @@ const TABS = [
   { routeName: 'Settings', icon: Settings, titleKey: 'settings.title' },
 ] as const;
 
-/** The slab starts below the bar's top edge, so the raised button stays inside the bar's touch area. */
+/** The surface starts below the bar's top edge, so the raised button stays inside the bar's touch area. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const minWidthClass = useIsSingleColumn() ? 'min-w-11' : 'min-w-16';

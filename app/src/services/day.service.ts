@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { getYearRange, listDates } from '@/lib/dates';
+import { sortRecordsByTime } from '@/lib/records';
 import { type CoffeeRecord, recordSchema } from '@/schemas/record.schema';
 import type { DateRange, LocalDate } from '@/types/time.types';
 
@@ -50,6 +51,10 @@ export function createYearIndexChanges(store: Store, date: LocalDate): StoreChan
   const year = date.slice(0, 4);
   if (store.read(YEAR_INDEX_ENTRY)?.includes(year)) return [];
   return [createChange(YEAR_INDEX_ENTRY, [...new Set([...readYears(store), year])].sort())];
+}
+
+export function createDayChange(date: LocalDate, records: readonly CoffeeRecord[]): StoreChange {
+  return createChange(getDayEntry(date), records.length === 0 ? null : sortRecordsByTime(records));
 }
 
 export function readDayRecords(store: Store, date: LocalDate): readonly CoffeeRecord[] {

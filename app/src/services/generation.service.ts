@@ -15,7 +15,7 @@ const openGenerations = new WeakMap<Store, StagedGeneration>();
 /** Removes the keys of every generation but the current one, and the images of an uncommitted one. */
 function removeOtherGenerations({ store, storage, files }: Persistence): void {
   const { generation } = store.getManifest();
-  // The images go first: on a full disk, removing a key needs the space that they free.
+  // The images are deleted first: on a full disk, removing a key needs the space that they free.
   for (const fileName of files.documents.listFileNames()) {
     if (fileName.startsWith(getImageNamePrefix(generation + 1))) files.documents.deleteFile(fileName);
   }

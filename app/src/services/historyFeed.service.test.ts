@@ -6,9 +6,9 @@ import { shiftDate } from '@/lib/dates';
 import { toSearchTerms } from '@/lib/searchText';
 import { sumRecords } from '@/lib/totals';
 
-import { createYearIndexChanges, readDayRecords } from './day.service';
+import { createDayChange, createYearIndexChanges, readDayRecords } from './day.service';
 import { HistoryFeed } from './historyFeed.service';
-import { createDayChange, deleteRecord, saveRecord } from './record.service';
+import { deleteRecord, saveRecord } from './record.service';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -86,7 +86,7 @@ export class HistoryFeed {
 
   private publishSnapshot(): void {
     const { items, isListComplete } = this.scan;
-    // The same array spares the list a render while only the totals grow.
+    // Reusing the array avoids a render of the list while only the totals change.
     const hasSameItems = !this.isSnapshotStale && items.length === this.snapshot.items.length;
     this.snapshot = {
       items: hasSameItems ? this.snapshot.items : [...items],

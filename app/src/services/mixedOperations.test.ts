@@ -98,9 +98,9 @@ describe('after any mix of records, photos, presets, imports, faults and restart
       expect(readState(phone)).toEqual(readState(referencePhone));
     }));
 
-  it('has no file or key left over', () =>
+  it('has no orphaned file or key', () =>
     assertAfterAnySteps(({ phone }) => {
-      expect(readState(phone).leftovers).toEqual([]);
+      expect(readState(phone).orphanedNames).toEqual([]);
     }));
 
   it('reaches every record through the year index', () =>

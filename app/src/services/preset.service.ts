@@ -29,7 +29,7 @@ function createUpsertChange(store: Store, presets: readonly Preset[]): StoreChan
   return createChange(PRESETS_ENTRY, overridePresets(store.read(PRESETS_ENTRY), validPresets));
 }
 
-/** Commits `change`, after which the preset owns `imageNames`, and deletes the images that it gave up. */
+/** Commits `change`, after which the preset owns `imageNames`, and deletes its other images. */
 function commitPresetChange(
   persistence: Persistence,
   presetId: string,

@@ -1,11 +1,9 @@
 import { listRecordImages } from '@/lib/imageNames';
-import { sortRecordsByTime } from '@/lib/records';
 import { type CoffeeRecord, recordSchema } from '@/schemas/record.schema';
 import type { LocalDate } from '@/types/time.types';
 
-import { createYearIndexChanges, getDayEntry, readDayRecords } from './day.service';
+import { createDayChange, createYearIndexChanges, readDayRecords } from './day.service';
 import { createImageReferenceChanges } from './image.service';
-import { createChange, type StoreChange } from './store/entry';
 import type { Store } from './store/store';
 
 function listStoredImages(store: Store, date: LocalDate, recordId: string): string[] {
@@ -15,10 +13,6 @@ function listStoredImages(store: Store, date: LocalDate, recordId: string): stri
 
 function listOtherRecords(store: Store, date: LocalDate, recordId: string): CoffeeRecord[] {
   return readDayRecords(store, date).filter(({ id }) => id !== recordId);
-}
-
-export function createDayChange(date: LocalDate, records: readonly CoffeeRecord[]): StoreChange {
-  return createChange(getDayEntry(date), records.length === 0 ? null : sortRecordsByTime(records));
 }
 
 /**

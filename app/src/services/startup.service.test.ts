@@ -24,7 +24,7 @@ test('a start without a draft deletes leftover temporary files', () => {
   expect(disk.temporaryFiles.size).toBe(0);
 });
 
-test('a start deletes the photo of a record whose Undo window a kill cut short', () => {
+test('a start deletes the photo of a deleted record after a kill during its Undo window', () => {
   deleteRecord(services.store, record);
 
   openFakeServices(disk);

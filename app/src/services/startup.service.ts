@@ -11,7 +11,7 @@ import type { Services } from './services.types';
 import { storeInitialCurrency } from './settings.service';
 import { Store } from './store/store';
 
-/** Deletes the images that neither an owner nor a restorable draft needs, and the pickers' leftovers. */
+/** Deletes the images that neither an owner nor a restorable draft needs, and the temporary files. */
 function sweepImages(services: Services): void {
   const draft = readRestorableDraft(services.store);
   if (draft === null) discardStoredDraft(services);

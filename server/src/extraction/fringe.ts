@@ -2,10 +2,10 @@ import { ALPHA_OFFSET, RGBA_CHANNEL_COUNT } from './image';
 import { getWindow, OPAQUE } from './mask';
 import type { Mask, RgbaImage } from './types';
 
-/** How far background colour bleeds into the subject, as a fraction of the image's longer side. */
+/** How far background color bleeds into the subject, as a fraction of the image's longer side. */
 const FRINGE_WIDTH_RATIO = 2 / 1024;
 
-/** How far beyond the fringe the subject's colour is sampled, in pixels. */
+/** How far beyond the fringe the subject's color is sampled, in pixels. */
 const SAMPLE_DEPTH = 3;
 
 /** Returns a copy of `matte` that is 0 within `fringeWidth` of any partly transparent value. */
@@ -47,7 +47,7 @@ function sampleInteriorColor(
 }
 
 /**
- * Replaces the colour along the edge of `matte`, a mix of subject and background, with the colour just inside
+ * Replaces the color along the edge of `matte`, a mix of subject and background, with the color just inside
  * it. Unlike eroding the matte, this keeps thin parts such as a spoon, which have no interior and stay as is.
  */
 export function removeFringe(image: RgbaImage, matte: Mask): RgbaImage {

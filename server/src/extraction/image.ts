@@ -10,7 +10,7 @@ export const ALPHA_OFFSET = 3;
 /** Higher levels take much longer for a slightly smaller file. */
 const PNG_COMPRESSION_LEVEL = 3;
 
-/** Decodes any PNG colour type and bit depth to upright 8-bit sRGB. Returns null if `png` is corrupt. */
+/** Decodes any PNG color type and bit depth to upright 8-bit sRGB. Returns null if `png` is corrupt. */
 export async function decodePng(png: Uint8Array): Promise<RgbaImage | null> {
   try {
     const { data, info } = await sharp(png, { failOn: 'error', limitInputPixels: MAX_IMAGE_DIMENSION ** 2 })

@@ -7,7 +7,7 @@ export const MODEL_SIZE = 320;
 const CHANNEL_MEANS = [0.485, 0.456, 0.406];
 const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225];
 
-/** Returns the colour for transparent pixels that contrasts most with the visible pixels of `image`. */
+/** Returns the color for transparent pixels that contrasts most with the visible pixels of `image`. */
 export function chooseBackgroundColor({ pixels }: RgbaImage): 'black' | 'white' {
   let brightnessAboveMidpoint = 0;
   for (let offset = 0; offset < pixels.length; offset += RGBA_CHANNEL_COUNT) {
@@ -17,7 +17,7 @@ export function chooseBackgroundColor({ pixels }: RgbaImage): 'black' | 'white' 
   return brightnessAboveMidpoint > 0 ? 'black' : 'white';
 }
 
-/** Converts interleaved `rgb` to planar floats, divided by their maximum and standardised per channel. */
+/** Converts interleaved `rgb` to planar floats, divided by their maximum and standardized per channel. */
 export function normalizePixels(rgb: Uint8Array): Float32Array {
   const maximum = rgb.reduce((left, right) => Math.max(left, right), 1);
   const pixelCount = rgb.length / RGB_CHANNEL_COUNT;

@@ -11,7 +11,7 @@ export function drawSvg(width, height, content) {
   );
 }
 
-/** Draws an off-centre disc in a 400 × 300 image. */
+/** Draws an off-center disc in a 400 × 300 image. */
 export function drawDisc({ color = '#f0e0d0', background = '#102030' } = {}) {
   return drawSvg(
     400,

@@ -9,7 +9,7 @@ export interface ImportedItem<Item> {
   item: Item;
   /**
    * True when the item had an image that the file lacks, false when the file has it or it was removed, and
-   * undefined when the item does not tell.
+   * undefined when the item does not specify it.
    */
   isImageOmitted: boolean | undefined;
 }
@@ -28,7 +28,7 @@ interface StagedImages {
   derivedName: string | null;
 }
 
-/** A derived image without its original takes the original's place, since the app always needs one. */
+/** A derived image without its original becomes the original, which the app requires. */
 function ensureOriginal({ originalName, derivedName }: StagedImages): StagedImages {
   return originalName === null
     ? { originalName: derivedName, derivedName: null }

@@ -11,7 +11,7 @@ function hasKeyAt(bytes: Uint8Array, startIndex: number): boolean {
   return matchedLength === KEY_BYTES.length;
 }
 
-/** Counts the records of a backup file by a native byte search, at a small part of the cost of parsing it. */
+/** Counts the records of a backup file by a native byte search, which is much faster than parsing it. */
 export class RecordCounter {
   recordCount = 0;
   /** The end of the previous chunk, where a key may have started. */

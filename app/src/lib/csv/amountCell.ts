@@ -38,7 +38,7 @@ export function detectDecimalMark(cell: string): string | undefined {
   return match?.[1] ?? match?.[2];
 }
 
-/** Decides what the mark in a number such as `1.250` is. When nothing settles it, the cell is refused. */
+/** Resolves the mark in a number such as `1.250`. While it stays ambiguous, parsing rejects the cell. */
 function chooseSeparators(
   numberText: string,
   fractionDigits: number,

@@ -90,7 +90,7 @@ export class DateReader {
 
 /**
  * Returns the orders in which the most dates of a column are valid, without those that read every date as an
- * earlier one does. More than one remains when the column cannot settle its order.
+ * earlier one does. More than one remains when the column's order is ambiguous.
  */
 export function listPossibleOrders(column: readonly DateReadings[]): DateOrder[] {
   const validCounts = DATE_ORDERS.map(

@@ -21,7 +21,7 @@ export interface DateOrderQuestion {
   orders: DateOrder[];
 }
 
-/** Turns rows into records. Every row passes through `inspectRow` first, so that whole columns settle the formats. */
+/** Converts rows to records. `inspectRow` must see every row first, to infer each column's format. */
 export class RecordConverter {
   private readonly dateReader: DateReader;
   private readonly presetsByName = new Map<string, Preset>();
@@ -48,7 +48,7 @@ export class RecordConverter {
     }
   }
 
-  /** Returns the order of the file's dates, or the question to ask when they do not settle it. */
+  /** Returns the order of the file's dates, or the question to ask when it is ambiguous. */
   resolveDateOrder(): DateOrder | DateOrderQuestion {
     const dates = Array.from(this.dateTexts, (text) => ({
       text: text.trim(),

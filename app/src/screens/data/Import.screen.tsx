@@ -8,6 +8,6 @@ import { CsvImport } from './components/CsvImport';
 export function ImportScreen({ route }: StackScreenProps<'Import'>): ReactNode {
   const file = route.params;
   const FormatImport = file.format === 'json' ? BackupImport : CsvImport;
-  // The key starts the flow afresh when the user chooses another file.
+  // The key remounts the flow when the user chooses another file.
   return <FormatImport key={file.uri} file={file} />;
 }

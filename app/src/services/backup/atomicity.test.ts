@@ -48,13 +48,13 @@ describe.each(OPERATIONS)('%s', (_, runOperation) => {
   test.each([
     ['one failed write', 'failWrite'],
     ['a full disk or a kill', 'failWritesFrom'],
-  ])('is all or nothing after %s at every write in turn', async (_, faultMethod) => {
+  ])('is atomic after %s at every write in turn', async (_, faultMethod) => {
     const referencePhone = await createPhone(LOCAL_LOG);
     const previousState = readState(referencePhone);
     const initialWriteCount = referencePhone.disk.writeCount;
     await runOperation(referencePhone);
     const nextState = readState(referencePhone);
-    expect(nextState.leftovers).toEqual([]);
+    expect(nextState.orphanedNames).toEqual([]);
 
     const outcomes = new Set();
     for (let offset = 0; offset < referencePhone.disk.writeCount - initialWriteCount; offset++) {
@@ -62,7 +62,7 @@ describe.each(OPERATIONS)('%s', (_, runOperation) => {
       phone.disk[faultMethod](offset);
       const { ok } = await runOperation(phone);
       const expectedState = ok ? nextState : previousState;
-      expect({ ...readState(phone), leftovers: [] }).toEqual(expectedState);
+      expect({ ...readState(phone), orphanedNames: [] }).toEqual(expectedState);
       expect(readState(restartPhone(phone))).toEqual(expectedState);
       outcomes.add(ok);
     }
@@ -92,7 +92,7 @@ test('a kill at the preview leaves no staged image', async () => {
   expect(readState(restartPhone(phone))).toEqual(previousState);
 });
 
-test('a late abort of an earlier import leaves the current one whole', async () => {
+test('a late abort of an earlier import does not affect the current one', async () => {
   const phone = await createPhone();
   const earlier = await stageFile(phone, BACKUP);
   const current = await stageFile(phone, BACKUP);

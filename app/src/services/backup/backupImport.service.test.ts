@@ -36,7 +36,7 @@ async function importInto(local, file, mode = 'merge') {
   const phone = await createPhone(local);
   expect(await importFile(phone, buildBackup(file), mode)).toMatchObject({ ok: true });
   const state = readState(restartPhone(phone));
-  expect(state.leftovers).toEqual([]);
+  expect(state.orphanedNames).toEqual([]);
   return state;
 }
 
@@ -188,7 +188,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     const phone = await createPhone({ records: [{ ...RECORD, photoBase64: PHOTO }] });
     deleteRecord(phone.store, readDayRecords(phone.store, RECORD.localDate)[0]);
     await importFile(phone, buildBackup(), mode);
-    expect(readState(phone).leftovers).toEqual([]);
+    expect(readState(phone).orphanedNames).toEqual([]);
   });
 });
 

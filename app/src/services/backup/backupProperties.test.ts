@@ -96,12 +96,12 @@ test('Merge twice equals Merge once', () =>
           ok: true,
           value: { addedRecordCount: 0, updatedRecordCount: 0 },
         });
-        expect(readState(target)).toEqual({ ...expectedState, leftovers: [] });
+        expect(readState(target)).toEqual({ ...expectedState, orphanedNames: [] });
       },
     ),
   ));
 
-test('two phones that merge each other’s files have the same records, ties aside', () =>
+test('two phones that merge each other’s files have the same records, except for ties', () =>
   fc.assert(
     fc.asyncProperty(recordsArbitrary, recordsArbitrary, async (firstRecords, secondRecords) => {
       const [first, second] = [

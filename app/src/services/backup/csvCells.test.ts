@@ -44,12 +44,12 @@ describe('dates', () => {
   test.each([
     ['13/02/2027', '2027-02-01'],
     ['02/13/2027', '2027-01-02'],
-  ])('a later %s settles the order of the whole column', async (laterDate, expectedDate) => {
+  ])('a later %s determines the order of the whole column', async (laterDate, expectedDate) => {
     const { value, question } = await previewRows([{ date: '01/02/2027' }, { date: laterDate }]);
     expect([question, value.newRecords[0].localDate]).toEqual([undefined, expectedDate]);
   });
 
-  test('the order is asked when the column cannot settle it', async () => {
+  test('the order is asked when the column is ambiguous', async () => {
     const { value, question } = await previewRows([{ date: '01/01/2027' }, { date: '01/02/2027' }], {
       dateOrder: 'monthFirst',
     });

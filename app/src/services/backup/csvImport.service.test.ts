@@ -57,7 +57,7 @@ describe('export', () => {
 });
 
 describe('rows that match stored records', () => {
-  test('like rows in one file are separate cups', async () => {
+  test('identical rows in one file are separate records', async () => {
     const { value } = await previewOnNewPhone(HEADER + ESPRESSO_ROW.repeat(2));
     expect(new Set(value.newRecords.map(({ id }) => id)).size).toBe(2);
   });

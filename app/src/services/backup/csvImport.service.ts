@@ -33,7 +33,7 @@ export interface CsvPreview extends Pick<CsvTable, 'ignoredRowCount' | 'ignoredC
 
 interface CsvPreviewOptions extends TaskOptions {
   context: CsvContext;
-  /** Called only when the file's dates do not settle their order. */
+  /** Called only when the order of the file's dates is ambiguous. */
   askDateOrder(question: DateOrderQuestion): Promise<DateOrder>;
 }
 

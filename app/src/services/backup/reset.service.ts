@@ -6,10 +6,10 @@ import { StagedGeneration } from '../generation.service';
 import type { Services } from '../services.types';
 import { storeInitialCurrency } from '../settings.service';
 
-/** Returns the app to a fresh install, but for exports under an hour old. Throws when it deleted no data. */
+/** Deletes all data except exports under an hour old. When it throws, the store is unchanged. */
 export function deleteAllData(services: Services): void {
   const { store, files } = services;
-  // The caches go first, which also makes room on a full disk for the writes below.
+  // The caches are deleted first, which frees space on a full disk for the writes below.
   files.clearTemporaryFiles();
   deleteExpiredExports(files, Date.now());
 

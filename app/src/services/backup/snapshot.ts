@@ -7,11 +7,10 @@ import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { Settings } from '@/schemas/settings.schema';
 import type { LocalDate } from '@/types/time.types';
 
-import { parseDayKey, readDayRecords } from '../day.service';
+import { createDayChange, parseDayKey, readDayRecords } from '../day.service';
 import type { StagedGeneration } from '../generation.service';
 import { UNREFERENCED_IMAGES_ENTRY } from '../image.service';
 import { PRESETS_ENTRY } from '../preset.service';
-import { createDayChange } from '../record.service';
 import { CHANGED_SETTINGS_ENTRY } from '../settings.service';
 import { createChange } from '../store/entry';
 import { COMPLETION_KEY } from '../store/manifest';

@@ -1,7 +1,7 @@
 import { TransferError } from '@/lib/backup/transferError';
 import type { TaskOptions, TransferResult } from '@/types/transfer.types';
 
-/** How long a task holds the JavaScript thread before it lets taps and rendering through. */
+/** How long a task blocks the JavaScript thread before it yields to input and rendering. */
 const TIME_SLICE_MS = 40;
 
 /** The progress, cancellation and scheduling of one long operation. */
@@ -18,9 +18,9 @@ export class Task {
     this.phaseEnd = phaseEnd;
   }
 
-  /** Yields to the event loop when the time slice is used up, and throws when the task has been canceled. */
+  /** Yields to the event loop when the time slice has expired, and throws when the task has been canceled. */
   async reportProgress(fraction: number): Promise<void> {
-    if (this.isSliceUsedUp()) {
+    if (this.isSliceExpired()) {
       this.options.onProgress?.(this.phaseStart + fraction * (this.phaseEnd - this.phaseStart));
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       this.sliceStartMs = Date.now();
@@ -34,12 +34,12 @@ export class Task {
     for (const item of items) {
       visitItem(item);
       visitedCount += 1;
-      if (this.isSliceUsedUp()) await this.reportProgress(visitedCount / items.length);
+      if (this.isSliceExpired()) await this.reportProgress(visitedCount / items.length);
     }
     await this.reportProgress(1);
   }
 
-  private isSliceUsedUp(): boolean {
+  private isSliceExpired(): boolean {
     return Math.abs(Date.now() - this.sliceStartMs) >= TIME_SLICE_MS;
   }
 }

@@ -30,7 +30,7 @@ function expectFixtureData(phone) {
       { drinkName: 'Latte', caffeineMg: 129.6, notes: 'Oat milk\n"Extra hot"', photoUri: null },
     ],
     settings: { dailyCaffeineGoalMg: 300, bedtime: '22:30', monthlyBudget: { amountMinor: 6000 } },
-    leftovers: [],
+    orphanedNames: [],
   });
   expect(state.presets.find(({ id }) => id === 'espresso')).toMatchObject({ caffeineMg: 75 });
   expect(state.presets.find(({ builtIn }) => !builtIn)).toMatchObject({

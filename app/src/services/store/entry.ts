@@ -43,7 +43,7 @@ export function defineValueEntry<Value>(key: string, schema: z.ZodMiniType<Value
   };
 }
 
-/** An array in which an invalid item costs only that item. */
+/** An array whose invalid items are dropped when it is read. */
 export function defineListEntry<Item>(
   key: string,
   itemSchema: z.ZodMiniType<Item>,
@@ -59,7 +59,7 @@ export function defineListEntry<Item>(
   };
 }
 
-/** An object of optional fields in which an invalid field costs only that field. */
+/** An object of optional fields whose invalid fields are dropped when it is read. */
 export function defineFieldsEntry<Shape extends Record<string, z.ZodMiniType>>(
   key: string,
   shape: Shape,

@@ -8,7 +8,7 @@ import { findPeak } from '@/lib/caffeineModel';
 
 import { useFormatInstant } from '../hooks/useFormatInstant';
 
-/** One sentence on tonight's sleep. After bedtime it judges the rest of the night. */
+/** States the band of the peak level after bedtime, or after now when bedtime has passed. */
 export function BedtimeSummary({ model }: { model: BedtimeModel }): ReactNode {
   const { t } = useTranslation();
   const formatInstant = useFormatInstant();

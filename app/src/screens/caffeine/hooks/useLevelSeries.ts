@@ -18,7 +18,7 @@ interface LevelSeries {
   pastSamples: LevelSample[];
   futureSamples: LevelSample[];
   axisLabels: AxisLabel[];
-  /** Gives the plot its scale by naming the peak, when there is one. */
+  /** Includes the peak level, if any, because the plot has no vertical axis. */
   caption: string;
   /** The level every three hours, and then each cup with its time. */
   accessibleName: string;

@@ -18,7 +18,7 @@ interface ImportStepsProps<Preview> {
   title: string;
   file: PickedFile;
   flow: ImportFlow<Preview>;
-  /** A question that takes the place of the progress while reading waits for its answer. */
+  /** Replaces the progress card while reading waits for the user's answer. */
   prompt?: ReactNode;
   describeFile: (preview: Preview) => string;
   renderPreview: (preview: Preview) => ReactNode;

@@ -24,7 +24,7 @@ interface ExportState {
   expectedBytes: number;
   includesPhotos: boolean;
   progress: number | null;
-  /** What the last export had to leave out. */
+  /** Messages about the data that the last export omitted. */
   warnings: string[];
   setIncludesPhotos(includesPhotos: boolean): void;
   startExport(): void;
@@ -53,7 +53,7 @@ export function useExport(format: FileFormat): ExportState {
   }
 
   function completeExport(): void {
-    // Only a backup counts as the last export. The file is out even when its date cannot be stored.
+    // Only a backup counts as the last export. A failure to store its time does not fail the export.
     if (format === 'json') runCatching(() => storeExportTime(services.store, Date.now(), timeZone));
     showToast({ message: t('backup.export.done') });
   }

@@ -18,7 +18,7 @@ interface ImportSource<Preview> {
 
 export interface ImportFlow<Preview> {
   step: ImportStep<Preview>;
-  /** Runs `write`, and on success closes the screen with the toast that `describeResult` words. */
+  /** Runs `write`, and on success closes the screen and shows the message from `describeResult`. */
   finishImport<Value>(
     write: (options: TaskOptions) => Promise<TransferResult<Value>>,
     describeResult: (value: Value) => string,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 
-/** Lies over the canvas. With large text on a small phone, a notice above it would leave it no height. */
+/** Overlays the canvas. With large text on a small phone, a notice above it would leave it no height. */
 export function DismissibleNotice({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   const [isDismissed, setIsDismissed] = useState(false);

@@ -20,7 +20,7 @@ interface StickerTrayProps {
   onSelect: (sticker: Sticker) => void;
 }
 
-/** The slab at the bottom of the decorator. It extends under the home indicator. */
+/** The panel at the bottom of the decorator. It extends under the home indicator. */
 export function StickerTray({ catalog, onSelect }: StickerTrayProps): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

@@ -20,7 +20,7 @@ interface ExtractionTileProps {
   extraction: Extraction;
 }
 
-/** Stands in the cut-out's position: a button that starts the extraction, or its spinner with Cancel. */
+/** Rendered while there is no cut-out: a button that starts the extraction, or its spinner with Cancel. */
 export function ExtractionTile({ originalName, extraction }: ExtractionTileProps): ReactNode {
   const { t } = useTranslation();
   const accentColor = useThemeColor('accent');

@@ -24,7 +24,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photo, editor, onExpand }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
-  // A name instead of a flag, so that the tiles close by themselves when the new photo arrives.
+  // A name instead of a flag, so that the tiles close when `photoUri` changes.
   const [photoUriToReplace, setPhotoUriToReplace] = useState<string | null>(null);
   const { photoUri, decoratedPhotoUri } = photo;
   const sourceTiles = <ImageSourceTiles picker={editor.picker} onPick={editor.pickPhoto} />;
