@@ -42,7 +42,11 @@ export function Button({
       className={cn('h-auto min-h-12 py-2', isSingleColumn ? 'px-3' : 'px-5', className)}
     >
       {icon && !isSingleColumn && <Icon icon={icon} color={ICON_COLORS[variant]} />}
-      <HeroButton.Label className="shrink text-center font-semibold">{label}</HeroButton.Label>
+      <HeroButton.Label
+        className={cn('shrink text-center font-semibold', isSingleColumn && 'tracking-tight')}
+      >
+        {label}
+      </HeroButton.Label>
     </HeroButton>
   );
 }
