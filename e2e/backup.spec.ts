@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support';
 import { BLUE, createJpeg, GREEN, RED } from './support/images';
-import { confirmDialog, getButton, getRing, getRow, openSetting, openTab } from './support/screens';
-import { confirmImport, exportFile, getCountTile, openImport, toPickedFile } from './support/transfer';
+import { confirmDialog, getButton, getRing, getRow, getTile, openSetting, openTab } from './support/screens';
+import { confirmImport, exportFile, openImport, toPickedFile } from './support/transfer';
 
 const BACKUP_TEXT = readFileSync(`${__dirname}/../app/test/fixtures/version1/backup.json`, 'utf8');
 const changeBackup = (changeFields) => {
@@ -11,6 +11,8 @@ const changeBackup = (changeFields) => {
   changeFields(backup);
   return JSON.stringify(backup);
 };
+
+const INVALID_BACKUP_TEXT = changeBackup(({ records }) => (records[2].caffeineMg = 1500));
 
 async function createPhotoLog() {
   const photos = await Promise.all([RED, GREEN, BLUE].map((color) => createJpeg(80, 60, [color])));
@@ -59,10 +61,10 @@ test('Merge previews the counts and keeps the local records', async ({ app, page
   const [{ id }] = JSON.parse(BACKUP_TEXT).records;
   await app.open({ records: [{ id }, {}] });
   await openImport(app, page, 'JSON', BACKUP_TEXT);
-  await expect(getCountTile(page, 'Records, 3')).toContainText('2 new on this device');
-  await expect(getCountTile(page, 'Presets, 17')).toContainText('1 custom preset');
+  await expect(getTile(page, 'Records, 3')).toContainText('2 new on this device');
+  await expect(getTile(page, 'Presets, 17')).toContainText('1 custom preset');
   // The shared record, and the built-in preset that is edited in the file.
-  await expect(getCountTile(page, 'Conflicts, 2')).toBeVisible();
+  await expect(getTile(page, 'Conflicts, 2')).toBeVisible();
 
   await confirmImport(page, 'Merge');
   await expect(page.getByText('Imported 2 records')).toBeVisible();
@@ -83,26 +85,25 @@ test('Replace from a file without photos says how many photos will go', async ({
   await expect(page.getByRole('dialog')).toContainText('0 records, 3 photos');
 });
 
-test('a bad last record is named, changes nothing, and another file can be chosen', async ({ app, page }) => {
+test('an invalid last record is named, and no data changes', async ({ app, page }) => {
   await app.open({ records: [{}] });
-  await openImport(
-    app,
-    page,
-    'JSON',
-    changeBackup(({ records }) => (records[2].caffeineMg = 1500)),
-  );
+  await openImport(app, page, 'JSON', INVALID_BACKUP_TEXT);
   await expect(page.getByRole('alert')).toHaveText('records[2].caffeineMg: Must be between 0 and 1,000');
   expect(await app.readRecords()).toHaveLength(1);
   expect(await app.listFileNames()).toEqual([]);
+});
 
+test('another file can be chosen after a failed import', async ({ app, page }) => {
+  await app.open();
+  await openImport(app, page, 'JSON', INVALID_BACKUP_TEXT);
   await app.chooseFile(getButton(page, 'Choose another file'), toPickedFile(BACKUP_TEXT));
-  await expect(getCountTile(page, 'Records, 3')).toBeVisible();
+  await expect(getTile(page, 'Records, 3')).toBeVisible();
 });
 
 test('leaving the preview removes the staged images', async ({ app, page }) => {
   await app.open();
   await openImport(app, page, 'JSON', BACKUP_TEXT);
-  await expect(getCountTile(page, 'Photos, 2')).toBeVisible();
+  await expect(getTile(page, 'Photos, 2')).toBeVisible();
   await getButton(page, 'Back').click();
   await expect.poll(() => app.listFileNames()).toEqual([]);
 });
@@ -160,5 +161,5 @@ test('Delete all data offers an export first', async ({ app, page }) => {
   await app.open({ records: [{}] });
   await openSetting(page, 'Delete all data');
   await confirmDialog(page, 'Export first');
-  await expect(getCountTile(page, 'Records, 1')).toBeVisible();
+  await expect(getTile(page, 'Records, 1')).toBeVisible();
 });

@@ -4,12 +4,13 @@ import {
   getField,
   getRing,
   getRow,
+  getTile,
   openPresetForm,
   openRecord,
   openSetting,
   openTab,
+  saveField,
 } from './support/screens';
-import { getTile } from './support/stats';
 
 /** These leave 37.8 mg at 23:00. */
 const THREE_CUPS = [
@@ -100,8 +101,7 @@ test('a bedtime after midnight and a longer half-life change the estimate', asyn
 test('a half-life out of range is refused', async ({ app, page }) => {
   await app.open();
   await openSetting(page, 'Bedtime');
-  await getField(page, 'Caffeine half-life').fill('0');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Caffeine half-life', '0');
   await expect(page.getByRole('alert')).toHaveText('Must be between 1.5 and 15');
 });
 

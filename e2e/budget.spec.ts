@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { getButton, getField, getRow, openSetting, openTab } from './support/screens';
+import { getButton, getRow, openSetting, openTab, saveField } from './support/screens';
 
 const settings = { monthlyBudget: { amountMinor: 2000, currency: 'USD' } };
 
@@ -7,8 +7,7 @@ test('a budget set from Stats shows what is spent, what is left and the pace', a
   await app.open({ records: [{ priceMinor: 1300 }] });
   await openTab(page, 'Stats');
   await getButton(page, 'Set a monthly budget').click();
-  await getField(page, 'Monthly budget').fill('60');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Monthly budget', '60');
 
   await expect(page.getByRole('group', { name: 'left' })).toHaveAccessibleName(
     '$47.00 left, $13.00 of $60.00 spent, At this pace, the month ends at $31.00.',
@@ -32,8 +31,7 @@ test('spend in another currency is listed apart from the budget', async ({ app, 
 test('a budget of zero is refused', async ({ app, page }) => {
   await app.open({ settings });
   await openSetting(page, 'Monthly budget');
-  await getField(page, 'Monthly budget').fill('0');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Monthly budget', '0');
   await expect(page.getByRole('alert')).toHaveText('Must be between 0.01 and 999,999.99');
   expect(await app.readSettings()).toMatchObject(settings);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
-import { getButton, getRing, openTab } from './support/screens';
-import { confirmImport, exportFile, getCountTile, openImport } from './support/transfer';
+import { getButton, getRing, getTile, openTab } from './support/screens';
+import { confirmImport, exportFile, openImport } from './support/transfer';
 
 test('a spreadsheet is previewed as it was read, and its rows are added', async ({ app, page }) => {
   await app.open({ records: [{ caffeineMg: 100 }] });
@@ -20,14 +20,14 @@ test('a spreadsheet is previewed as it was read, and its rows are added', async 
   await expect(getRing(page)).toHaveAccessibleName(/^163 of 400 mg/);
 });
 
-test('the app’s own CSV doubles nothing', async ({ app, page }) => {
+test('importing the app’s own CSV adds no duplicates', async ({ app, page }) => {
   await app.open({ records: [{ drinkName: '=Latte' }, {}] });
   await openImport(app, page, 'CSV', await exportFile(app, page, 'CSV'));
-  await expect(getCountTile(page, 'Already logged, 2')).toBeVisible();
+  await expect(getTile(page, 'Already logged, 2')).toBeVisible();
   await expect(getButton(page, 'Import')).toBeDisabled();
 });
 
-test('the order of day and month is asked when the file cannot settle it', async ({ app, page }) => {
+test('the order of day and month is asked when the dates are ambiguous', async ({ app, page }) => {
   await app.open();
   await openImport(app, page, 'CSV', 'date,caffeine\n03/10/2026,80\n04/10/2026,80');
   await expect(page.getByRole('heading', { name: 'Which date is 03/10/2026?' })).toBeVisible();

@@ -1,10 +1,9 @@
 import { expect, test } from './support';
-import { confirmDialog, getButton, getCalendarDay, getRow, logPreset, openRecord } from './support/screens';
+import { deleteItem, getButton, getCalendarDay, getRow, logPreset, openRecord } from './support/screens';
 
 async function deleteBySwipe({ app, page }, drinkName) {
   await app.touch.swipe(getRow(page, drinkName), { x: -150 });
-  await getButton(page, 'Delete').click();
-  await confirmDialog(page, 'Delete');
+  await deleteItem(page);
   await expect(page.getByRole('alert').filter({ hasText: `Deleted ${drinkName}` })).toBeVisible();
 }
 
@@ -31,8 +30,7 @@ test('acceptance 5: Undo restores a deleted record, and a delete without it remo
 test('Delete on the edit form returns to the day without the record', async ({ app, page }) => {
   await app.open({ records: [{}] });
   await openRecord(page);
-  await getButton(page, 'Delete').click();
-  await confirmDialog(page, 'Delete');
+  await deleteItem(page);
   await expect(page.getByRole('group', { name: 'Cups, 0' })).toBeVisible();
 });
 

@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { expect, test } from './support';
 import {
   DECORATED_PHOTO_NAME,
@@ -12,7 +10,8 @@ import {
   saveDecoration,
 } from './support/decorator';
 import { BLUE, createJpeg, decodeImage, GRAY, isSameColor, RED } from './support/images';
-import { confirmDialog, getButton, getRow } from './support/screens';
+import { confirmDialog, getButton, getRow, openTab } from './support/screens';
+import { expectNoWcagViolations } from './support/wcag';
 
 function expectWithin(actual, expected, tolerance) {
   expect(Math.abs(actual - expected), `${actual} differs from ${expected}`).toBeLessThanOrEqual(tolerance);
@@ -23,7 +22,7 @@ test('the flattened photo shows the sticker where it was put and turned, and no 
   page,
 }) => {
   await openDecorator(app, page);
-  await page.getByRole('tab', { name: 'Drinks' }).click();
+  await openTab(page, 'Drinks');
   await getButton(page, 'Add sticker: Flag').click();
   const photoBox = await getPhoto(page).boundingBox();
   await app.touch.swipe(getRow(page, 'Flag'), { x: -photoBox.width / 4, y: photoBox.height / 8 });
@@ -87,22 +86,19 @@ test('a second finger away from the sticker scales and rotates it in one undo st
 }) => {
   await openDecorator(app, page, [{ ...FLAG_PLACEMENT, x: 0.25, y: 0.25 }]);
   const box = await getRow(page, 'Flag').boundingBox();
-  const firstFinger = { id: 0, x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const firstFinger = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 
-  await dispatchTouch('touchStart', [firstFinger]);
-  for (let step = 0; step <= 20; step++) {
-    const [radius, angle] = [100 + 5 * step, (step * Math.PI) / 40];
-    const secondFinger = {
-      id: 1,
-      x: firstFinger.x + radius * Math.cos(angle),
-      y: firstFinger.y + radius * Math.sin(angle),
-    };
-    await dispatchTouch(step === 0 ? 'touchStart' : 'touchMove', [firstFinger, secondFinger]);
-  }
-  await dispatchTouch('touchEnd', []);
+  await app.touch.runGesture((progress) => {
+    if (progress === 0) return [firstFinger];
+    // The second finger lands and rests. In the second half it doubles its distance over a quarter turn.
+    const fraction = Math.max(2 * progress - 1, 0);
+    const radius = 100 * (1 + fraction);
+    const angle = (fraction * Math.PI) / 2;
+    return [
+      firstFinger,
+      { x: firstFinger.x + radius * Math.cos(angle), y: firstFinger.y + radius * Math.sin(angle) },
+    ];
+  });
 
   await expect(getButton(page, 'Undo')).toBeEnabled();
   expect(await readAnnouncedPlacement(page, 'Flag')).toEqual({ x: 25, y: 25, size: 80, degrees: 90 });
@@ -206,15 +202,14 @@ test('Done on a full disk gets a message, and succeeds once there is space', asy
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the decorator and the photo field pass axe in the ${colorScheme} theme`, async ({ app, page }) => {
-    const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
     await page.emulateMedia({ colorScheme });
     await openDecorator(app, page, [FLAG_PLACEMENT]);
     await getRow(page, 'Flag').tap();
-    expect((await axe.analyze()).violations).toEqual([]);
+    await expectNoWcagViolations(page);
 
     await getButton(page, 'Done').click();
     await app.setControls({ cameraPermission: 'denied' });
     await getButton(page, 'Replace').click();
-    expect((await axe.analyze()).violations).toEqual([]);
+    await expectNoWcagViolations(page);
   });
 }

@@ -2,7 +2,13 @@ import sharp from 'sharp';
 
 import { expect, test } from './support';
 import { createJpeg, toJpegFile } from './support/images';
-import { openPresetEditor, readPreset, savePresetEditor, uploadSticker } from './support/presets';
+import {
+  getCutoutOption,
+  openPresetEditor,
+  readPreset,
+  savePresetEditor,
+  uploadSticker,
+} from './support/presets';
 import { confirmDialog, getButton, getCalendarDay, getRow, openSetting, openTab } from './support/screens';
 
 const CONSENTED = { aiExtractionConsent: true };
@@ -13,10 +19,6 @@ const MUG_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="12
   <circle cx="1000" cy="600" r="130" fill="none" stroke="#c0261c" stroke-width="60"/>
   <rect x="520" y="340" width="460" height="540" rx="70" fill="#c0261c"/>
 </svg>`;
-
-function getCutoutOption(page) {
-  return page.getByRole('radio', { name: 'Cut-out' });
-}
 
 function getSpinner(page) {
   return page.getByRole('progressbar', { name: 'Extracting subject…' });

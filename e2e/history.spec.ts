@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support';
 import { createJpeg } from './support/images';
-import { confirmDialog, getButton, getField, getRow, logPreset } from './support/screens';
+import { deleteItem, getButton, getField, getRow, logPreset, openTab, saveField } from './support/screens';
 
 /** "Cup 0" is from January 13, and each next cup is a day older. */
 const NUMBERED_CUPS = Array.from({ length: 300 }, (_, index) => ({
@@ -88,8 +88,7 @@ test('an edit beyond the first page shows without moving the list', async ({ app
   const expectedTop = await getTop(row);
 
   await row.click();
-  await getField(page, 'Drink name').fill('Cortado');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Drink name', 'Cortado');
 
   await expect.poll(() => getTop(getRow(page, 'Cortado'))).toBeCloseTo(expectedTop, -1);
 });
@@ -101,8 +100,7 @@ test('a delete beyond the first page leaves the rows above it in position', asyn
   const expectedTop = await getTop(rowAbove);
 
   await getRow(page, 'Cup 41').click();
-  await getButton(page, 'Delete').click();
-  await confirmDialog(page, 'Delete');
+  await deleteItem(page);
 
   await expect.poll(() => getTop(rowAbove)).toBeCloseTo(expectedTop, -1);
   await expect(getRow(page, 'Cup 41')).toHaveCount(0);
@@ -115,7 +113,7 @@ test('the grid shows only cups with a photo, and opens them', async ({ app, page
     images: { 'image-a.jpg': await createJpeg(400, 300) },
   });
   await getButton(page, 'History').click();
-  await page.getByRole('tab', { name: 'Photos' }).click();
+  await openTab(page, 'Photos');
 
   await expect(getRow(page, 'Espresso')).toHaveCount(0);
   await getButton(page, 'Mocha, Jan 13').click();
@@ -144,7 +142,7 @@ test('a search without a match leads back to every cup', async ({ app, page }) =
 test('a grid without photos leads back to the cups', async ({ app, page }) => {
   await app.open({ records: [{}] });
   await getButton(page, 'History').click();
-  await page.getByRole('tab', { name: 'Photos' }).click();
+  await openTab(page, 'Photos');
   await expect(page.getByText('No photos yet')).toBeVisible();
 
   await getButton(page, 'Show cups').click();

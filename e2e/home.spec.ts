@@ -2,12 +2,12 @@ import { expect, test } from './support';
 import {
   getButton,
   getCalendarDay,
-  getField,
   getRing,
   getRow,
   logPreset,
   openRecord,
   openTab,
+  saveField,
 } from './support/screens';
 
 test('acceptance 1: a fresh install has no dots, an empty ring and empty statistics', async ({
@@ -58,7 +58,7 @@ test('a swipe to the right shows the previous month', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'December 2026' })).toBeVisible();
 });
 
-test('today moves on at midnight while Home is open', async ({ app, page }) => {
+test('today changes at midnight while Home is open', async ({ app, page }) => {
   await app.open({ now: '2027-01-13T23:55', records: [{}] });
   await expect(getRing(page)).toHaveAccessibleName(/^129.6 of/);
 
@@ -87,8 +87,7 @@ test('editing notes after a flight keeps the day and the clock time', async ({ a
   await app.open({ timeZone: 'Asia/Tokyo', records: [{ consumedAt: '2027-01-13T07:00' }] });
   await app.setTimeZone('America/New_York');
   await openRecord(page);
-  await getField(page, 'Notes').fill('Before the flight');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Notes', 'Before the flight');
 
   await expect(getRow(page, 'Latte')).toContainText(/7:00\sAM.*Before the flight/);
 });

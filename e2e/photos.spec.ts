@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { buildPlacement } from '../app/test/builders';
 import { expect, test } from './support';
 import { getPhoto } from './support/decorator';
 import {
@@ -14,6 +15,7 @@ import {
 } from './support/images';
 import {
   confirmDialog,
+  deleteItem,
   getButton,
   getCalendarDay,
   getField,
@@ -21,8 +23,6 @@ import {
   openPresetForm,
   openRecord,
 } from './support/screens';
-
-const HEART_PLACEMENT = { stickerId: 'decoration/heart', x: 0.5, y: 0.5, scale: 0.3, rotation: 0 };
 
 async function expectImageColor(container, expectedColor) {
   await expect(async () => {
@@ -35,7 +35,7 @@ async function expectImageColor(container, expectedColor) {
 async function openWithDecoratedRecord(app) {
   await app.open({
     records: [
-      { photoUri: 'image-a.jpg', decoratedPhotoUri: 'image-b.jpg', stickerPlacements: [HEART_PLACEMENT] },
+      { photoUri: 'image-a.jpg', decoratedPhotoUri: 'image-b.jpg', stickerPlacements: [buildPlacement()] },
     ],
     images: {
       'image-a.jpg': await createJpeg(80, 60, [RED]),
@@ -51,8 +51,7 @@ async function replaceWithGreenPhoto(app, page) {
 
 async function deleteFromDay(page, row) {
   await row.click();
-  await getButton(page, 'Delete').click();
-  await confirmDialog(page, 'Delete');
+  await deleteItem(page);
 }
 
 test('acceptance 10: with library access denied, a message appears and the record saves', async ({
@@ -113,11 +112,7 @@ test('the form and its photo come back after a kill while the camera is open', a
   await app.open();
   await openPresetForm(page, 'Latte');
   await getField(page, 'Notes').fill('Half typ');
-  await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Camera').click()]);
-
-  const pendingPhoto = await createJpeg(80, 60, [GREEN]);
-  await app.setControls({ pendingImageUri: `data:image/jpeg;base64,${pendingPhoto.toString('base64')}` });
-  await app.restart();
+  await app.restartDuringPick(getButton(page, 'Camera'), await createJpeg(80, 60, [GREEN]), 'image/jpeg');
 
   await expect(getField(page, 'Notes')).toHaveValue('Half typ');
   await expectImageColor(getPhoto(page), GREEN);

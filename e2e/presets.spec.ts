@@ -1,10 +1,15 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { expect, test } from './support';
 import { createPng } from './support/images';
-import { openPresetEditor, readPreset, savePresetEditor, uploadSticker } from './support/presets';
+import {
+  getCutoutOption,
+  openPresetEditor,
+  readPreset,
+  savePresetEditor,
+  uploadSticker,
+} from './support/presets';
 import {
   confirmDialog,
+  deleteItem,
   getButton,
   getField,
   getRing,
@@ -13,6 +18,7 @@ import {
   openSetting,
   openTab,
 } from './support/screens';
+import { expectNoWcagViolations } from './support/wcag';
 
 const STORED_STICKER = {
   stickerState: 'extracted',
@@ -155,7 +161,7 @@ test('replacing a sticker twice keeps only the last upload, under a new revision
   await uploadSticker(app, page);
   await uploadSticker(app, page);
   await expect(getButton(page, 'Replace')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked();
+  await expect(getCutoutOption(page)).toBeChecked();
   await savePresetEditor(page);
   const { stickerOriginalUri, stickerExtractedUri, stickerRevision } = await readPreset(app);
   expect(stickerRevision).not.toBe(STORED_STICKER.stickerRevision);
@@ -181,20 +187,16 @@ test('the editor returns with the photo after a kill while the camera was open',
   await openPresetEditor(page, 'Add preset');
   await getField(page, 'Drink name').fill('Office mug');
   await getButton(page, 'Upload').click();
-  await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Camera').click()]);
-  const pendingPhoto = await createPng(64, 64);
-  await app.setControls({ pendingImageUri: `data:image/png;base64,${pendingPhoto.toString('base64')}` });
-  await app.restart();
+  await app.restartDuringPick(getButton(page, 'Camera'), await createPng(64, 64), 'image/png');
   await expect(getField(page, 'Drink name')).toHaveValue('Office mug');
-  await expect(page.getByRole('radio', { name: 'Cut-out' })).toBeChecked();
+  await expect(getCutoutOption(page)).toBeChecked();
   expect(await app.readStoredValue('pendingUpload')).toBeUndefined();
 });
 
 test('deleting a custom preset removes it with its sticker files', async ({ app, page }) => {
   await app.open(await createStickerSeed('custom'));
   await openPresetEditor(page, 'House blend');
-  await getButton(page, 'Delete').click();
-  await confirmDialog(page, 'Delete');
+  await deleteItem(page);
   await expect(getRow(page, 'Green tea')).toBeVisible();
   await expect(getRow(page, 'House blend')).toBeHidden();
   expect(await app.listFileNames()).toEqual([]);
@@ -205,17 +207,14 @@ for (const appearance of ['light', 'dark'] as const) {
     app,
     page,
   }) => {
-    const listViolations = async () =>
-      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']).analyze())
-        .violations;
     await app.open({ ...(await createStickerSeed()), settings: { appearance } });
     await openSetting(page, 'Privacy');
-    expect(await listViolations()).toEqual([]);
+    await expectNoWcagViolations(page);
     await getButton(page, 'Back').click();
     await getRow(page, 'Coffee Presets').click();
-    expect(await listViolations()).toEqual([]);
+    await expectNoWcagViolations(page);
     await getRow(page, 'Latte').click();
     await getButton(page, 'Replace').click();
-    expect(await listViolations()).toEqual([]);
+    await expectNoWcagViolations(page);
   });
 }

@@ -10,6 +10,7 @@ import {
   openPresetForm,
   openRecord,
   pickDateTime,
+  saveField,
 } from './support/screens';
 
 test('acceptance 2: a preset cup shows on the calendar, the ring and Day View', async ({ app, page }) => {
@@ -49,8 +50,7 @@ test('acceptance 4: editing the time to yesterday moves the record and both tota
 test('acceptance 7: 1500 mg of caffeine blocks the save with a range error', async ({ app, page }) => {
   await app.open();
   await openPresetForm(page, 'Latte');
-  await getField(page, 'Caffeine').fill('1500');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Caffeine', '1500');
 
   await expect(page.getByRole('alert')).toHaveText('Must be between 0 and 1,000');
   await expect(getField(page, 'Caffeine')).toHaveAttribute('aria-invalid', 'true');
@@ -100,16 +100,14 @@ test('dragging the size slider scales the caffeine', async ({ app, page }) => {
 test('a typed size is not snapped to the slider', async ({ app, page }) => {
   await app.open();
   await openPresetForm(page, 'Latte');
-  await getField(page, 'Cup size').fill('1503');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Cup size', '1503');
   expect(await app.readRecords()).toMatchObject([{ cupSizeMl: 1503 }]);
 });
 
 test('a price with a decimal comma is stored in cents', async ({ app, page }) => {
   await app.open();
   await openPresetForm(page, 'Latte');
-  await getField(page, 'Price').fill('3,50');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Price', '3,50');
   expect(await app.readRecords()).toMatchObject([{ priceMinor: 350 }]);
 });
 
@@ -120,8 +118,7 @@ test('prices in three currencies show as three lines with their own decimals', a
     await getRow(page, 'Currency').click();
     await getField(page, 'Search currencies').fill(currency);
     await page.getByRole('radio', { name: currency }).click();
-    await getField(page, 'Price').fill(price);
-    await getButton(page, 'Save').click();
+    await saveField(page, 'Price', price);
   }
   await expect(page.getByRole('group', { name: 'Spent' })).toHaveAccessibleName(
     'Spent, IDR 35,000, ¥480, KWD 1.250',

@@ -8,6 +8,7 @@ import {
   openPresetForm,
   openSetting,
   openTab,
+  saveField,
 } from './support/screens';
 
 async function chooseOption(page, settingTitle, optionName) {
@@ -19,8 +20,7 @@ async function chooseOption(page, settingTitle, optionName) {
 test('the ring uses the goal that the user has set', async ({ app, page }) => {
   await app.open({ records: [{ caffeineMg: 100 }] });
   await openSetting(page, 'Daily caffeine goal');
-  await getField(page, 'Daily caffeine goal').fill('200');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Daily caffeine goal', '200');
   await openTab(page, 'Home');
   await expect(getRing(page)).toHaveAccessibleName('100 of 200 mg, 50%');
 });
@@ -28,16 +28,14 @@ test('the ring uses the goal that the user has set', async ({ app, page }) => {
 test('a goal of 0 is refused', async ({ app, page }) => {
   await app.open();
   await openSetting(page, 'Daily caffeine goal');
-  await getField(page, 'Daily caffeine goal').fill('0');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Daily caffeine goal', '0');
   await expect(page.getByRole('alert')).toHaveText('Must be between 1 and 1,000');
 });
 
 test('the default cup size fills a blank form', async ({ app, page }) => {
   await app.open();
   await openSetting(page, 'Default cup size');
-  await getField(page, 'Default cup size').fill('300');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Default cup size', '300');
   await getButton(page, 'Add record').click();
   await expect(getField(page, 'Cup size')).toHaveValue('300');
 });
@@ -51,8 +49,7 @@ test('a size typed in fluid ounces is stored in milliliters and shown in fluid o
   await openTab(page, 'Home');
   await getCalendarDay(page, 'January 13').click();
   await openPresetForm(page, 'Latte');
-  await getField(page, 'Cup size, fl oz').fill('16');
-  await getButton(page, 'Save').click();
+  await saveField(page, 'Cup size, fl oz', '16');
 
   await expect(getRow(page, 'Latte')).toContainText('16 fl oz');
   expect(await app.readRecords()).toMatchObject([{ cupSizeMl: 473 }]);

@@ -1,6 +1,5 @@
 import { expect, test } from './support';
-import { getButton, getField, getRow, logPreset, openPresetForm, openTab } from './support/screens';
-import { getTile } from './support/stats';
+import { getButton, getRow, getTile, logPreset, openPresetForm, openTab, saveField } from './support/screens';
 
 /** Weeks start on Monday, so the default today, Wednesday, January 13, is the third day of its week. */
 async function openStats(app, page, options = {}) {
@@ -19,8 +18,7 @@ test('acceptance 6: a week shows its cups, total and average over the days that 
   ]) {
     await openPresetForm(page, 'Espresso');
     await getButton(page, time).click();
-    await getField(page, 'Caffeine').fill(caffeine);
-    await getButton(page, 'Save').click();
+    await saveField(page, 'Caffeine', caffeine);
   }
 
   await openTab(page, 'Stats');

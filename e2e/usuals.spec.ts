@@ -10,14 +10,14 @@ const RECORDS = [
   { ...CORTADO, localDate: '2027-01-12', notes: 'By the window' },
 ];
 
-function getTiles(page: Page): Locator {
+function getUsualTiles(page: Page): Locator {
   return page.getByRole('group', { name: 'Your usuals' }).getByRole('button');
 }
 
 test('a fresh install shows the empty state instead of the usuals', async ({ app, page }) => {
   await app.open();
   await expect(page.getByText('No coffee logged yet')).toBeVisible();
-  await expect(getTiles(page)).toHaveCount(0);
+  await expect(getUsualTiles(page)).toHaveCount(0);
 });
 
 test('a tap logs the size and price on the tile at the current time', async ({ app, page }) => {
@@ -59,18 +59,18 @@ test('the tiles keep their positions until the next day, also across a restart',
   await app.open({ records: RECORDS });
   await getRow(page, 'Log Latte').click();
   await app.restart();
-  await expect(getTiles(page)).toHaveText([/^Cortado/, /^Latte/, /^Espresso/]);
+  await expect(getUsualTiles(page)).toHaveText([/^Cortado/, /^Latte/, /^Espresso/]);
 
   await page.clock.setSystemTime('2027-01-14T07:00:00-05:00');
   await app.returnToForeground();
-  await expect(getTiles(page)).toHaveText([/^Latte/, /^Cortado/, /^Espresso/]);
+  await expect(getUsualTiles(page)).toHaveText([/^Latte/, /^Cortado/, /^Espresso/]);
 });
 
 test('a six-week month fits below the usuals on a phone with a notch', async ({ app, page }) => {
   // Insets of 47 and 34 points take 63 points more than the header and the tab bar do without insets.
   await page.setViewportSize({ width: 390, height: 844 - 63 });
   await app.open({ records: RECORDS });
-  await expect(getTiles(page)).toHaveCount(3);
+  await expect(getUsualTiles(page)).toHaveCount(3);
 
   const lastDayBottom = await getCalendarDay(page, 'January 31').evaluate(
     (day) => day.getBoundingClientRect().bottom,

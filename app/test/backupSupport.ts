@@ -19,24 +19,6 @@ export const createPngData = (label) => Buffer.from(`\x89PNG\r\n\x1a\n${label}`,
 
 export const PLACEMENTS = [{ stickerId: 'decoration/heart', x: 0.25, y: 0.5, scale: 0.3, rotation: 1 }];
 
-export function buildCustomPreset(overrides = {}) {
-  return {
-    id: 'house-blend',
-    name: 'House blend',
-    builtIn: false,
-    defaultSizeMl: 220,
-    caffeineMg: 90,
-    sugarG: 0,
-    priceMinor: null,
-    sortOrder: 100_000,
-    stickerState: 'none',
-    stickerOriginalUri: null,
-    stickerExtractedUri: null,
-    updatedAt: '2027-01-10T09:00:00.000Z',
-    ...overrides,
-  };
-}
-
 export function buildBackup({ settings, ...overrides } = {}) {
   return {
     schemaVersion: 1,

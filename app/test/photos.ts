@@ -1,9 +1,8 @@
 import { toRecordDraft } from '@/lib/recordDraft';
 import { PHOTO_ENCODING, storePickedImage } from '@/services/pickedImage.service';
 
+import { US_FORMAT } from './builders';
 import { addTemporaryFile } from './fakeDevice';
-
-const INPUT_FORMAT = { decimalSeparator: '.', groupingSeparator: ',', volumeUnit: 'ml' };
 
 /** Resolves to the name of a new unreferenced photo, or to undefined when it could not be stored. */
 export async function pickPhoto(services, disk) {
@@ -12,7 +11,7 @@ export async function pickPhoto(services, disk) {
 }
 
 export function buildNewDraft(record) {
-  return toRecordDraft(record, undefined, INPUT_FORMAT);
+  return toRecordDraft(record, undefined, US_FORMAT);
 }
 
 export function buildEditDraft(record) {

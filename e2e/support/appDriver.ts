@@ -81,6 +81,13 @@ export class AppDriver {
     await chooser.setFiles(file);
   }
 
+  /** Presses `trigger` and kills the app behind the picker. After the restart, `image` is the pending result. */
+  async restartDuringPick(trigger: Locator, image: Buffer, mimeType: string): Promise<void> {
+    await Promise.all([this.page.waitForEvent('filechooser'), trigger.click()]);
+    await this.setControls({ pendingImageUri: `data:${mimeType};base64,${image.toString('base64')}` });
+    await this.restart();
+  }
+
   /** Presses `trigger` and resolves to the file that the app shares or saves to Photos. */
   async downloadFile(trigger: Locator): Promise<{ name: string; buffer: Buffer }> {
     const [download] = await Promise.all([this.page.waitForEvent('download'), trigger.click()]);

@@ -1,9 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Preset } from '../../app/src/schemas/preset.schema';
 import type { AppDriver } from './appDriver';
 import { createJpeg, toJpegFile } from './images';
 import { getButton, getRow, openSetting } from './screens';
+
+export function getCutoutOption(page: Page): Locator {
+  return page.getByRole('radio', { name: 'Cut-out' });
+}
 
 export async function openPresetEditor(page: Page, presetName = 'Latte'): Promise<void> {
   await openSetting(page, 'Coffee Presets');

@@ -10,6 +10,11 @@ export function getRow(page: Page, namePrefix: string): Locator {
   return getButton(page, new RegExp(`^${namePrefix}(,|$)`));
 }
 
+/** Matches a stat tile or a metric by its title, or by its title and value: "Records, 3". */
+export function getTile(page: Page, namePrefix: string): Locator {
+  return page.getByRole('group', { name: new RegExp(`^${namePrefix}(, |$)`) });
+}
+
 export function getField(page: Page, label: string): Locator {
   return page.getByRole('textbox', { name: new RegExp(`^${label}`) });
 }
@@ -33,6 +38,12 @@ export function openTab(page: Page, name: string): Promise<void> {
 
 export function confirmDialog(page: Page, buttonName: string): Promise<void> {
   return getButton(page.getByRole('dialog'), buttonName).click();
+}
+
+/** Presses Delete and confirms the dialog. */
+export async function deleteItem(page: Page): Promise<void> {
+  await getButton(page, 'Delete').click();
+  await confirmDialog(page, 'Delete');
 }
 
 export async function openPresetForm(page: Page, presetName: string): Promise<void> {
@@ -59,4 +70,10 @@ export async function pickDateTime(page: Page, dateTime: string): Promise<void> 
 export async function openSetting(page: Page, title: string): Promise<void> {
   await openTab(page, 'Settings');
   await getRow(page, title).click();
+}
+
+/** Types `text` into a field of the open editor and presses Save. */
+export async function saveField(page: Page, label: string, text: string): Promise<void> {
+  await getField(page, label).fill(text);
+  await getButton(page, 'Save').click();
 }

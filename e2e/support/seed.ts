@@ -3,7 +3,7 @@ import { SORT_ORDER_STEP } from '../../app/src/lib/presetOrder';
 import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/timeZone';
 import type { Preset } from '../../app/src/schemas/preset.schema';
 import type { CoffeeRecord } from '../../app/src/schemas/record.schema';
-import { buildRecord } from '../../app/test/builders';
+import { buildCustomPreset, buildRecord } from '../../app/test/builders';
 import type { Seed } from '../../dev/preview.types';
 
 export interface PartialSeed extends Omit<Seed, 'records' | 'presets'> {
@@ -30,20 +30,8 @@ function completeRecord(record: Partial<CoffeeRecord>, today: string, timeZone: 
 }
 
 function completePreset(preset: Partial<Preset>, index: number): Preset {
-  const defaults: Preset = findBuiltInPreset(preset.id) ?? {
-    id: `preset-${index}`,
-    name: 'House blend',
-    builtIn: false,
-    defaultSizeMl: 240,
-    caffeineMg: 100,
-    sugarG: 0,
-    priceMinor: null,
-    sortOrder: (BUILT_IN_PRESETS.length + index) * SORT_ORDER_STEP,
-    stickerState: 'none',
-    stickerOriginalUri: null,
-    stickerExtractedUri: null,
-    updatedAt: '2027-01-01T00:00:00.000Z',
-  };
+  const sortOrder = (BUILT_IN_PRESETS.length + index) * SORT_ORDER_STEP;
+  const defaults = findBuiltInPreset(preset.id) ?? buildCustomPreset({ id: `preset-${index}`, sortOrder });
   return { ...defaults, ...preset };
 }
 

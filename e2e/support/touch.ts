@@ -2,29 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CDPSession, Locator } from '@playwright/test';
 
-interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../app/src/types/geometry.types';
 
 const STEP_COUNT = 12;
 const STEP_INTERVAL_MS = 16;
 const LONG_PRESS_MS = 800;
-/** The distance of each finger from the target's center when a two-finger gesture starts. */
-const FINGER_RADIUS = 24;
 
 async function getCenter(target: Locator): Promise<Point> {
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
   if (box === null) throw new Error(`Touch target ${target} is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-}
-
-function getFingerPair({ x, y }: Point, radius: number, angle: number): Point[] {
-  return [-radius, radius].map((offset) => ({
-    x: x + offset * Math.cos(angle),
-    y: y + offset * Math.sin(angle),
-  }));
 }
 
 /** Touch gestures that start at the center of their target. Playwright itself can only tap. */
@@ -43,23 +31,8 @@ export class Touchscreen {
     await this.dispatchTouch('touchEnd', []);
   }
 
-  /** The recognizer ignores the first part of the movement, so only the direction of `scale` is exact. */
-  async pinch(target: Locator, scale: number): Promise<void> {
-    const center = await getCenter(target);
-    await this.runGesture((progress) =>
-      getFingerPair(center, FINGER_RADIUS * (1 + (scale - 1) * progress), 0),
-    );
-  }
-
-  /** Positive `degrees` turn clockwise. */
-  async rotate(target: Locator, degrees: number): Promise<void> {
-    const center = await getCenter(target);
-    await this.runGesture((progress) =>
-      getFingerPair(center, FINGER_RADIUS, (progress * degrees * Math.PI) / 180),
-    );
-  }
-
-  private async runGesture(getPoints: (progress: number) => Point[], holdMs = 0): Promise<void> {
+  /** `getPoints` returns the position of each finger at a `progress` from 0 to 1. */
+  async runGesture(getPoints: (progress: number) => Point[], holdMs = 0): Promise<void> {
     await this.dispatchTouch('touchStart', getPoints(0));
     await sleep(holdMs);
     for (let step = 1; step <= STEP_COUNT; step++) {

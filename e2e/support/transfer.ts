@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
 import { confirmDialog, getButton, getRow, openSetting, openTab } from './screens';
@@ -7,11 +7,6 @@ type FormatName = 'JSON' | 'CSV';
 
 export function toPickedFile(content: Buffer | string): { name: string; mimeType: string; buffer: Buffer } {
   return { name: 'coffee-log', mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-}
-
-/** Matches a stat tile by its title and value, as in "Records, 3". */
-export function getCountTile(page: Page, titleAndValue: string): Locator {
-  return page.getByRole('group', { name: new RegExp(`^${titleAndValue}(, |$)`) });
 }
 
 export async function openImport(

@@ -10,6 +10,10 @@ export function usePresets(): Preset[] {
   return useStoreQuery(['presets'], readPresets);
 }
 
+export function useVisiblePresets(): Preset[] {
+  return usePresets().filter(({ isHidden }) => !isHidden);
+}
+
 export function usePreset(presetId: string | null | undefined): Preset | undefined {
   return usePresets().find(({ id }) => id === presetId);
 }

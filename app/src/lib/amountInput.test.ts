@@ -1,8 +1,8 @@
+import { US_FORMAT } from '@test/builders';
 import fc from 'fast-check';
 
 import { parseMoneyInput, parseSizeInput, toMoneyText } from './amountInput';
 
-const US_FORMAT = { decimalSeparator: '.', groupingSeparator: ',', volumeUnit: 'ml' };
 const GERMAN_FORMAT = { decimalSeparator: ',', groupingSeparator: '.', volumeUnit: 'ml' };
 const OUNCE_FORMAT = { ...US_FORMAT, volumeUnit: 'flOz' };
 

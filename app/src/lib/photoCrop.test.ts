@@ -1,3 +1,4 @@
+import { buildPlacement } from '@test/builders';
 import fc from 'fast-check';
 
 import { cropPhoto } from './photoCrop';
@@ -5,21 +6,20 @@ import { cropPhoto } from './photoCrop';
 const SQUARE_SLOT = { width: 500, height: 500 };
 const PORTRAIT = { width: 1200, height: 1600, stickerPlacements: [] };
 
-function buildPlacement(x, y) {
-  return { stickerId: 'heart', x, y, scale: 0.2, rotation: 0 };
-}
-
 test('a plain photo fills the slot', () => {
   expect(cropPhoto(PORTRAIT, SQUARE_SLOT)).toMatchObject({ width: 1200, height: 1200, fillsSlot: true });
 });
 
 test('the crop moves to a sticker at one edge', () => {
-  const photo = { ...PORTRAIT, stickerPlacements: [buildPlacement(0.5, 0.02)] };
+  const photo = { ...PORTRAIT, stickerPlacements: [buildPlacement({ y: 0.02, scale: 0.2 })] };
   expect(cropPhoto(photo, SQUARE_SLOT)).toMatchObject({ y: 0, height: 1200, fillsSlot: true });
 });
 
 test('stickers at opposite edges keep the whole photo', () => {
-  const photo = { ...PORTRAIT, stickerPlacements: [buildPlacement(0.5, 0.1), buildPlacement(0.5, 0.9)] };
+  const photo = {
+    ...PORTRAIT,
+    stickerPlacements: [buildPlacement({ y: 0.1, scale: 0.2 }), buildPlacement({ y: 0.9, scale: 0.2 })],
+  };
   expect(cropPhoto(photo, SQUARE_SLOT)).toEqual({ x: 0, y: 0, width: 1200, height: 1600, fillsSlot: false });
 });
 

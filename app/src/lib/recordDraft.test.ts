@@ -1,22 +1,21 @@
-import { buildRecord } from '@test/builders';
+import { buildRecord, US_FORMAT } from '@test/builders';
 
 import { findBuiltInPreset } from './builtInPresets';
 import { editDraftAmounts, parseRecordDraft, toRecordDraft } from './recordDraft';
 
-const FORMAT = { decimalSeparator: '.', groupingSeparator: ',', volumeUnit: 'ml' };
 const NOW_MS = Date.parse('2027-01-13T12:00:00Z');
 const LATTE = findBuiltInPreset('latte');
 
-function createDraft(overrides = {}, preset = LATTE, format = FORMAT) {
+function createDraft(overrides = {}, preset = LATTE, format = US_FORMAT) {
   return toRecordDraft(buildRecord(overrides), preset, format);
 }
 
 function typeSize(draft, sizeText) {
-  return editDraftAmounts(draft, { sizeText, exactSizeMl: null }, FORMAT);
+  return editDraftAmounts(draft, { sizeText, exactSizeMl: null }, US_FORMAT);
 }
 
 function parseEditedDraft(edit) {
-  return parseRecordDraft({ ...createDraft(), ...edit }, FORMAT, NOW_MS);
+  return parseRecordDraft({ ...createDraft(), ...edit }, US_FORMAT, NOW_MS);
 }
 
 describe('size scaling', () => {
@@ -38,7 +37,7 @@ describe('size scaling', () => {
   });
 
   it('stops scaling only the field that was typed in', () => {
-    const draft = editDraftAmounts(createDraft(), { caffeineText: '90' }, FORMAT);
+    const draft = editDraftAmounts(createDraft(), { caffeineText: '90' }, US_FORMAT);
     expect(typeSize(draft, '180')).toMatchObject({ caffeineText: '90', sugarText: '7.3' });
   });
 
@@ -54,7 +53,7 @@ describe('size scaling', () => {
     const espresso = findBuiltInPreset('espresso');
     const draft = typeSize(createDraft({ cupSizeMl: 30, caffeineMg: 63 }, espresso), '600');
     expect(draft.caffeineText).toBe('1260');
-    expect(parseRecordDraft(draft, FORMAT, NOW_MS).error).toEqual({
+    expect(parseRecordDraft(draft, US_FORMAT, NOW_MS).error).toEqual({
       caffeineMg: { rule: 'range', min: 0, max: 1000 },
     });
   });
@@ -108,7 +107,7 @@ describe('parseRecordDraft', () => {
   });
 
   it('keeps the milliliters of a size that is shown in fluid ounces and not edited', () => {
-    const format = { ...FORMAT, volumeUnit: 'flOz' };
+    const format = { ...US_FORMAT, volumeUnit: 'flOz' };
     const draft = createDraft({ cupSizeMl: 360 }, LATTE, format);
     expect(draft.sizeText).toBe('12.2');
     expect(parseRecordDraft(draft, format, NOW_MS).value.cupSizeMl).toBe(360);

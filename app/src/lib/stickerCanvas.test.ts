@@ -1,14 +1,11 @@
+import { buildPlacement } from '@test/builders';
 import fc from 'fast-check';
 
 import { getDistance } from './geometry';
 import { createCanvasLayout, findStickerAt, getSelectionLayout, TOUCH_RADIUS } from './stickerCanvas';
 
+/** On it, the default placement is a square from (100, 100) to (300, 300). */
 const CANVAS = { width: 400, height: 400, photoRect: { x: 0, y: 0, width: 400, height: 400 } };
-
-/** By default a square from (100, 100) to (300, 300). */
-function buildPlacement(overrides = {}) {
-  return { stickerId: 'decoration/heart', x: 0.5, y: 0.5, scale: 0.5, rotation: 0, ...overrides };
-}
 
 test.each([
   ['landscape', { width: 1600, height: 800 }, { x: 16, y: 166, width: 400, height: 200 }],

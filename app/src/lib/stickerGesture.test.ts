@@ -1,9 +1,11 @@
+import { buildPlacement } from '@test/builders';
+
 import { beginGesture, updateGesture } from './stickerGesture';
 
 const CANVAS = { width: 400, height: 400, photoRect: { x: 0, y: 0, width: 400, height: 400 } };
 
 /** A selected square from (100, 100), its remove button, to (300, 300), its handle. */
-const STICKER = { key: 0, stickerId: 'decoration/heart', x: 0.5, y: 0.5, scale: 0.5, rotation: 0 };
+const STICKER = buildPlacement({ key: 0 });
 
 /** Each frame lists the fingers' `[x, y]` by id, with null for a lifted finger. */
 function runGesture(...frames) {

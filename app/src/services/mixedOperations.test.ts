@@ -1,6 +1,5 @@
 import {
   buildBackup,
-  buildCustomPreset,
   createPhone,
   createPngData,
   exportBytes,
@@ -10,6 +9,7 @@ import {
   restartPhone,
   storeImages,
 } from '@test/backupSupport';
+import { buildCustomPreset } from '@test/builders';
 import fc from 'fast-check';
 
 import { deleteAllData } from './backup/reset.service';

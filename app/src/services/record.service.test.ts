@@ -3,6 +3,7 @@ import { createFakeDisk, openFakeServices } from '@test/fakeDevice';
 import fc from 'fast-check';
 
 import { listDates } from '@/lib/dates';
+import { indexById } from '@/lib/grouping';
 import { runCatching } from '@/lib/result';
 
 import { hasAnyRecord, iterateDaysDescending, readDayRecords } from './day.service';
@@ -12,10 +13,6 @@ const DATES = ['2026-12-31', '2027-01-12', '2027-01-13'];
 
 function listRecords(store) {
   return [...iterateDaysDescending(store)].flatMap(({ records }) => records);
-}
-
-function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 it('keeps a saved record across a restart', () => {

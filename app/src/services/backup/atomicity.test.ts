@@ -1,6 +1,5 @@
 import {
   buildBackup,
-  buildCustomPreset,
   createJpegData,
   createPhone,
   createPngData,
@@ -9,7 +8,7 @@ import {
   restartPhone,
   stageFile,
 } from '@test/backupSupport';
-import { buildRecord } from '@test/builders';
+import { buildCustomPreset, buildRecord } from '@test/builders';
 import { importCsvFile } from '@test/csvSupport';
 
 import { runCatching } from '@/lib/result';

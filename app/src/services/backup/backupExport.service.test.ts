@@ -1,12 +1,5 @@
-import {
-  buildCustomPreset,
-  createJpegData,
-  createPhone,
-  createPngData,
-  exportBytes,
-  importFile,
-} from '@test/backupSupport';
-import { buildRecord } from '@test/builders';
+import { createJpegData, createPhone, createPngData, exportBytes, importFile } from '@test/backupSupport';
+import { buildCustomPreset, buildRecord } from '@test/builders';
 
 import { exportBackup } from './backupExport.service';
 import { estimateExportBytes, summarizeLog } from './logSummary.service';

@@ -1,6 +1,5 @@
 import {
   buildBackup,
-  buildCustomPreset,
   createJpegData,
   createPhone,
   exportBytes,
@@ -10,7 +9,7 @@ import {
   restartPhone,
   stageFile,
 } from '@test/backupSupport';
-import { buildRecord } from '@test/builders';
+import { buildCustomPreset, buildRecord } from '@test/builders';
 
 import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
 

@@ -1,5 +1,4 @@
 import {
-  buildCustomPreset,
   createPhone,
   createPngData,
   exportBytes,
@@ -8,6 +7,7 @@ import {
   recordsArbitrary,
   restartPhone,
 } from '@test/backupSupport';
+import { buildCustomPreset } from '@test/builders';
 import fc from 'fast-check';
 
 import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';

@@ -1,13 +1,12 @@
 import {
   buildBackup,
-  buildCustomPreset,
   createJpegData,
   createPhone,
   importFile,
   readState,
   stageFile,
 } from '@test/backupSupport';
-import { buildRecord } from '@test/builders';
+import { buildCustomPreset, buildRecord } from '@test/builders';
 
 import { stageBackup } from './backupStaging.service';
 

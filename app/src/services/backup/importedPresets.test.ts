@@ -1,11 +1,5 @@
-import {
-  buildBackup,
-  buildCustomPreset,
-  createPhone,
-  createPngData,
-  importFile,
-  readState,
-} from '@test/backupSupport';
+import { buildBackup, createPhone, createPngData, importFile, readState } from '@test/backupSupport';
+import { buildCustomPreset } from '@test/builders';
 
 test.each([
   [

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, ScrollView, type ViewProps } from 'react-native
 
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { PresetSticker } from '@/components/PresetSticker';
-import { usePresetName, usePresets } from '@/hooks/usePresets';
+import { usePresetName, useVisiblePresets } from '@/hooks/usePresets';
 import type { Preset } from '@/schemas/preset.schema';
 
 /** Fills the widest row. The chips past its edge mount after the form's first frame. */
@@ -41,7 +41,7 @@ interface PresetChipsProps {
 
 export function PresetChips({ selectedPresetId, onSelect }: PresetChipsProps): ReactNode {
   const getPresetName = usePresetName();
-  const visiblePresets = usePresets().filter(({ isHidden }) => !isHidden);
+  const visiblePresets = useVisiblePresets();
   const chipCount = useDeferredValue(Infinity, INITIAL_CHIP_COUNT);
   const [initialPresetId] = useState(selectedPresetId);
   const scrollViewRef = useRef<ScrollView>(null);

@@ -13,14 +13,14 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { useSettings } from '@/contexts/useSettings';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePresets } from '@/hooks/usePresets';
+import { useVisiblePresets } from '@/hooks/usePresets';
 
 import { useWeekdayName } from '../hooks/useWeekdayName';
 
 const PREVIEW_STICKER_COUNT = 3;
 
 function PresetsPreview(): ReactNode {
-  const visiblePresets = usePresets().filter(({ isHidden }) => !isHidden);
+  const visiblePresets = useVisiblePresets();
   return (
     <View className="flex-row gap-0.5">
       {visiblePresets.slice(0, PREVIEW_STICKER_COUNT).map((preset) => (
