@@ -80,11 +80,16 @@ test('the ring and the charts read out their values', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: /^9:00\sAM, 1 cup$/ })).toBeVisible();
 });
 
-test('the contrast check fails on the app’s text when its color is too pale', async ({ app, page }) => {
+test('the contrast check reports pale text, also in a button', async ({ app, page }) => {
   await app.open();
-  await page.addStyleTag({ content: '.text-muted { color: #bbb !important }' });
+  await page.addStyleTag({ content: '[dir="auto"] { color: #999 !important }' });
 
-  expect(await findAxeViolations(page)).toContainEqual(expect.stringMatching(/^color-contrast:.*Cups today/));
+  expect(await findAxeViolations(page)).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^color-contrast:.*>Cups today</),
+      expect.stringMatching(/^color-contrast:.*>Add</),
+    ]),
+  );
 });
 
 test.describe('the audit reports', () => {

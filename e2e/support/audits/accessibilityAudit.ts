@@ -9,6 +9,8 @@ const CONTROL_SELECTOR = [
 
 /** Runs all of axe's default rules, or only `ruleIds`. */
 export async function findAxeViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  // axe skips the contrast of a label that lies under a button's transparent press highlight.
+  await page.addStyleTag({ content: '.pressable-feedback__highlight { display: none !important }' });
   // The app has no frames, and the default mode opens a second page to merge their results.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (ruleIds ? builder.withRules(ruleIds) : builder).analyze();
