@@ -1,4 +1,5 @@
 import { Surface } from 'heroui-native/surface';
+import { cn } from 'heroui-native/utils';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sticker from 'lucide-react-native/icons/sticker';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { ImageSourceTiles } from '@/components/ImageSourceTiles';
+import { useEffectiveWidth } from '@/hooks/useEffectiveWidth';
 import type { RecordPhoto } from '@/schemas/record.schema';
 
 import type { PhotoEditor } from '../hooks/useRecordPhoto';
@@ -24,6 +26,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photo, editor, onExpand }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useEffectiveWidth() < 375;
   // A name instead of a flag, so that the tiles close when `photoUri` changes.
   const [photoUriToReplace, setPhotoUriToReplace] = useState<string | null>(null);
   const { photoUri, decoratedPhotoUri } = photo;
@@ -47,7 +50,8 @@ export function PhotoField({ photo, editor, onExpand }: PhotoFieldProps): ReactN
             onPress={editor.openDecorator}
             className="max-w-full grow px-3"
           />
-          <View className="max-w-full grow flex-row items-center gap-2">
+          {/* Without a basis, Yoga gives a row with a growing child the full width, so it would always wrap. */}
+          <View className={cn('grow flex-row items-center gap-2', isNarrow ? 'w-full' : 'basis-3/5')}>
             <Button
               variant="tertiary"
               icon={isReplacing ? X : RefreshCw}
