@@ -5,7 +5,15 @@ import {
   findControlDefects,
 } from './support/audits/accessibilityAudit';
 import { SCENARIOS, test } from './support/scenarios';
-import { getButton, getField, logPreset, openSetting, openTab } from './support/screens';
+import {
+  getButton,
+  getCalendarDay,
+  getField,
+  logPreset,
+  openRecord,
+  openSetting,
+  openTab,
+} from './support/screens';
 import { waitForStableLayout } from './support/stableLayout';
 
 async function toggleTheme(page) {
@@ -78,6 +86,38 @@ test('the ring and the charts read out their values', async ({ app, page }) => {
   await openTab(page, 'Stats');
   await expect(getButton(page, /Jan\w* 13, 100 mg$/)).toBeVisible();
   await expect(page.getByRole('img', { name: /^9:00\sAM, 1 cup$/ })).toBeVisible();
+});
+
+test('days under, over and well over the goal differ in more than color', async ({ app, page }) => {
+  const days = [
+    { day: 11, caffeineMg: 100 },
+    { day: 12, caffeineMg: 450 },
+    { day: 13, caffeineMg: 900 },
+  ];
+  await app.open({
+    records: days.map(({ day, caffeineMg }) => ({ localDate: `2027-01-${day}`, caffeineMg })),
+  });
+  await expect(page.getByText('Well over goal')).toBeVisible();
+
+  const dotShapes = await Promise.all(
+    days.map(({ day }) =>
+      getCalendarDay(page, `January ${day}`)
+        .locator('div')
+        .last()
+        .evaluate((dot) => {
+          const { borderRadius, rotate, transform } = getComputedStyle(dot);
+          return [borderRadius, rotate, transform].join();
+        }),
+    ),
+  );
+  expect(new Set(dotShapes).size).toBe(3);
+});
+
+test('the swipe actions of a row are also buttons on its form', async ({ app, page }) => {
+  await app.open({ records: [{}] });
+  await openRecord(page);
+
+  await expect(getButton(page, /^(Log again|Share card|Delete)$/)).toHaveCount(3);
 });
 
 test('the contrast check reports pale text, also in a button', async ({ app, page }) => {
