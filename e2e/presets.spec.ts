@@ -55,6 +55,16 @@ test('a new preset is a chip that fills the record form', async ({ app, page }) 
   ]);
 });
 
+test('a new preset is on screen in the chip row without scrolling', async ({ app, page }) => {
+  await app.open();
+  await openPresetEditor(page, 'Add preset');
+  await getField(page, 'Drink name').fill('Cortado');
+  await savePresetEditor(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add record').click();
+  await expect(getButton(page, 'Cortado')).toBeInViewport();
+});
+
 test('editing a preset leaves the logged record and its totals unchanged', async ({ app, page }) => {
   await app.open();
   await logPreset(page, 'Latte');

@@ -155,3 +155,26 @@ test('discarding an edit leaves the stored record unchanged', async ({ app, page
   await confirmDialog(page, 'Discard');
   await expect(getRow(page, 'Latte')).toBeVisible();
 });
+
+for (const [behavior, typedPrice, expectedPrice] of [
+  ['clears a prefilled price', null, ''],
+  ['keeps a typed price', '480', '480'],
+]) {
+  test(`choosing another currency ${behavior}`, async ({ app, page }) => {
+    await app.open({ records: [{ priceMinor: 300 }] });
+    await openPresetForm(page, 'Latte');
+    await expect(getField(page, 'Price')).toHaveValue('3.00');
+    if (typedPrice !== null) await getField(page, 'Price').fill(typedPrice);
+    await getRow(page, 'Currency').click();
+    await page.getByRole('radio', { name: 'AED' }).click();
+    await expect(getField(page, 'Price, AED')).toHaveValue(expectedPrice);
+  });
+}
+
+test('opening a cup that was just logged withdraws its Undo', async ({ app, page }) => {
+  await app.open({ records: [{ localDate: '2027-01-12' }] });
+  await getRow(page, 'Log Latte').click();
+  await openRecord(page);
+  await expect(getField(page, 'Drink name')).toHaveValue('Latte');
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 1000 });
+});

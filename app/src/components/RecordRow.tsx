@@ -68,7 +68,7 @@ export function RecordRow({ record, ...pressableProps }: RecordRowProps): ReactN
         <DetailLine>{details.join(' · ')}</DetailLine>
         {isSingleColumn && <Text variant="label">{caffeine}</Text>}
         {record.notes !== '' && (
-          <Text variant="detail" tone="muted" numberOfLines={1} className="italic">
+          <Text variant="detail" tone="muted" numberOfLines={1}>
             {record.notes}
           </Text>
         )}

@@ -62,6 +62,7 @@ export function Text({ variant, tone, className, ...props }: TextProps): ReactNo
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       className={getTextClasses({ variant, tone, className })}
       {...props}
     />

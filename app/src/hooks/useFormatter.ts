@@ -20,6 +20,8 @@ interface AppFormatter extends Formatter {
   formatDay(date: LocalDate, style: 'long' | 'medium' | 'short'): string;
   /** "Today", "Yesterday" or the date. */
   formatRelativeDay(date: LocalDate): string;
+  /** Two letters in languages that abbreviate so, such as German and Russian, else one. */
+  formatWeekdayInitials(date: LocalDate): string;
 }
 
 export function useFormatter(): AppFormatter {
@@ -45,6 +47,13 @@ export function useFormatter(): AppFormatter {
     return date === shiftDate(today, -1) ? t('common.yesterday') : formatDay(date, 'medium');
   }
 
+  function formatWeekdayInitials(date: LocalDate): string {
+    const shortName = formatter.formatDate(date, 'shortWeekday');
+    return shortName.length <= 2
+      ? capitalizeFirstLetter(shortName)
+      : formatter.formatDate(date, 'narrowWeekday');
+  }
+
   return {
     ...formatter,
     formatCaffeine: (caffeineMg, maxFractionDigits) => formatAmount(caffeineMg, 'mg', maxFractionDigits),
@@ -54,5 +63,6 @@ export function useFormatter(): AppFormatter {
       (spend.length === 0 ? [{ amountMinor: 0, currency }] : spend).map(formatter.formatMoney),
     formatDay,
     formatRelativeDay,
+    formatWeekdayInitials,
   };
 }

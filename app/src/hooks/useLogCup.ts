@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useToast } from 'heroui-native/toast';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/useServices';
@@ -29,8 +30,15 @@ export function useLogCup(): (drink: DrinkValues) => void {
     const record = createRecord(createId(), drink, toRecordTime(nowMs, timeZone), nowMs);
     if (!tryWrite((store) => saveRecord(store, record))) return;
     showToast({
+      id: record.id,
       message: t('record.logged', { name: record.drinkName }),
       action: { label: t('common.undo'), onPress: () => tryWrite((store) => deleteRecord(store, record)) },
     });
   };
+}
+
+/** Withdraws the Undo of a logged record, which would otherwise delete it while it is being edited. */
+export function useDismissLogUndo(recordId: string): void {
+  const { toast } = useToast();
+  useEffect(() => toast.hide(recordId), [toast, recordId]);
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStoreQuery } from '@/contexts/useStoreQuery';
 import { hasBuiltInName } from '@/lib/builtInPresets';
+import type { NamedPreset } from '@/lib/drinkIdentity';
 import type { Preset } from '@/schemas/preset.schema';
 import { readPresets } from '@/services/preset.service';
 
@@ -22,4 +23,9 @@ export function usePreset(presetId: string | null | undefined): Preset | undefin
 export function usePresetName(): (preset: Preset) => string {
   const { t } = useTranslation();
   return (preset) => (hasBuiltInName(preset) ? t(`drinks.${preset.id}`) : preset.name);
+}
+
+export function useNamedPresets(): NamedPreset[] {
+  const getPresetName = usePresetName();
+  return usePresets().map((preset) => ({ ...preset, displayName: getPresetName(preset) }));
 }

@@ -8,6 +8,8 @@ import { announceMessage } from './useAnnouncement';
 const TOAST_DURATION_MS = 5000;
 
 interface ToastOptions {
+  /** Lets another screen hide the toast. */
+  id?: string;
   message: string;
   isError?: boolean;
   action?: ToastAction;
@@ -18,9 +20,10 @@ interface ToastOptions {
 export function useShowToast(): (options: ToastOptions) => void {
   const { toast } = useToast();
 
-  return ({ message, isError = false, action, onHide }) => {
+  return ({ id: toastId, message, isError = false, action, onHide }) => {
     announceMessage(message);
     toast.show({
+      id: toastId,
       duration: TOAST_DURATION_MS,
       onHide,
       component: ({ id, index, hide }) => (

@@ -8,15 +8,14 @@ import { runCatching } from '@/lib/result';
 import type { DrinkValues } from '@/schemas/record.schema';
 import { readUsuals, saveUsualsOrder } from '@/services/usuals.service';
 
-import { usePresetName, usePresets } from './usePresets';
+import { useNamedPresets } from './usePresets';
 
 /** The three drinks logged most in the last 30 days, filled up from the presets. Their order holds all day. */
 export function useUsuals(): DrinkValues[] {
   const services = useServices();
   const today = useToday();
   const { currency } = useSettings();
-  const getPresetName = usePresetName();
-  const presets = usePresets().map((preset) => ({ ...preset, displayName: getPresetName(preset) }));
+  const presets = useNamedPresets();
   const { drinks, unsavedOrder } = useStoreQuery(['usuals', today, presets, currency], (store) =>
     readUsuals(store, today, presets, currency),
   );

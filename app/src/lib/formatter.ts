@@ -16,6 +16,7 @@ const DATE_STYLES = {
   monthWithYear: { month: 'long', year: 'numeric' },
   narrowMonth: { month: 'narrow' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   narrowWeekday: { weekday: 'narrow' },
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

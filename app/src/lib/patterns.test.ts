@@ -11,7 +11,7 @@ const records = [
 
 describe('rankDrinks', () => {
   test('ranks by cups, and the latest drink wins a tie', () => {
-    expect(rankDrinks(records, { kind: 'cups' })).toMatchObject([
+    expect(rankDrinks(records, { kind: 'cups' }, [])).toMatchObject([
       { drinkName: 'Drip', value: 2 },
       { drinkName: 'Matcha', value: 1 },
       { drinkName: 'Mocha', value: 1 },
@@ -19,15 +19,25 @@ describe('rankDrinks', () => {
   });
 
   test('ranks by spend within one currency', () => {
-    expect(rankDrinks(records, { kind: 'spend', currency: 'USD' })).toMatchObject([
+    expect(rankDrinks(records, { kind: 'spend', currency: 'USD' }, [])).toMatchObject([
       { drinkName: 'Mocha', value: 500 },
       { drinkName: 'Drip', value: 100 },
     ]);
   });
 
+  test('counts a preset logged in two languages as one drink under its current name', () => {
+    const lattes = ['Латте', 'ラテ'].map((drinkName) => buildRecord({ drinkName, hasPresetName: true }));
+    const presets = [{ id: 'latte', name: 'Latte', displayName: 'Caffellatte' }];
+    expect(rankDrinks(lattes, { kind: 'cups' }, presets)).toMatchObject([
+      { drinkName: 'Caffellatte', value: 2 },
+    ]);
+  });
+
   test('merges spellings of one name under the latest', () => {
     const spellings = ['cafe creme', 'Café Crème'].map((drinkName) => buildRecord({ drinkName }));
-    expect(rankDrinks(spellings, { kind: 'cups' })).toMatchObject([{ drinkName: 'Café Crème', value: 2 }]);
+    expect(rankDrinks(spellings, { kind: 'cups' }, [])).toMatchObject([
+      { drinkName: 'Café Crème', value: 2 },
+    ]);
   });
 });
 

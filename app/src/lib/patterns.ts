@@ -1,9 +1,9 @@
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
+import { createDrinkIdentifier, type NamedPreset } from './drinkIdentity';
 import { groupByKey } from './grouping';
 import { getMeasureValue, type Measure } from './measures';
 import type { Money } from './money';
-import { normalizeSearchText } from './searchText';
 import { getConsumedTime } from './timeZone';
 import { sumRecords } from './totals';
 
@@ -14,17 +14,29 @@ export interface RankedDrink {
 }
 
 /**
- * Ranks the drinks of time-sorted `records` by `measure`, without those whose value is zero. Names that differ
- * only in case or accents are one drink, which takes the name and preset of its latest record.
+ * Ranks the drinks of time-sorted `records` by `measure`, without those whose value is zero. A drink takes its
+ * preset's current name, else that of its latest record.
  */
-export function rankDrinks(records: readonly CoffeeRecord[], measure: Measure): RankedDrink[] {
-  // Grouping by the exact name first normalizes each name once, instead of once for each record.
-  const spellings = [...groupByKey([...records].reverse(), ({ drinkName }) => drinkName).values()];
-  const drinks = groupByKey(spellings, ([{ drinkName }]) => normalizeSearchText(drinkName));
+export function rankDrinks(
+  records: readonly CoffeeRecord[],
+  measure: Measure,
+  presets: readonly NamedPreset[],
+): RankedDrink[] {
+  const identifyDrink = createDrinkIdentifier(presets);
+  // Grouping equal variants first identifies each of them once, instead of once for each record.
+  const variants = groupByKey(
+    [...records].reverse(),
+    ({ presetId, hasPresetName, drinkName }) => `${presetId} ${hasPresetName} ${drinkName}`,
+  );
+  const drinks = groupByKey([...variants.values()], ([record]) => identifyDrink(record).key);
   return [...drinks.values()]
-    .map((drinkSpellings) => {
-      const [[{ drinkName, presetId }]] = drinkSpellings;
-      return { drinkName, presetId, value: getMeasureValue(sumRecords(drinkSpellings.flat()), measure) };
+    .map((drinkVariants) => {
+      const [[latestRecord]] = drinkVariants;
+      return {
+        drinkName: identifyDrink(latestRecord).preset?.displayName ?? latestRecord.drinkName,
+        presetId: latestRecord.presetId,
+        value: getMeasureValue(sumRecords(drinkVariants.flat()), measure),
+      };
     })
     .filter(({ value }) => value > 0)
     .sort((first, second) => second.value - first.value);

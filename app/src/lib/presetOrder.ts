@@ -3,15 +3,11 @@ import type { Preset } from '@/schemas/preset.schema';
 /** Leaves gaps between `sortOrder` values, so that a move usually changes only the moved preset. */
 export const SORT_ORDER_STEP = 1024;
 
-/** Returns the `sortOrder` that follows the sorted `presets`. */
-export function getNextSortOrder(presets: readonly Preset[]): number {
-  return (presets.at(-1)?.sortOrder ?? 0) + SORT_ORDER_STEP;
-}
-
-function getInsertionSortOrder(presets: readonly Preset[], index: number): number {
+/** Returns the `sortOrder` that puts a preset at `index` of the sorted `presets`. */
+export function getInsertionSortOrder(presets: readonly Preset[], index: number): number {
   const previous = presets[index - 1];
   const next = presets[index];
-  if (next === undefined) return getNextSortOrder(presets);
+  if (next === undefined) return (previous?.sortOrder ?? 0) + SORT_ORDER_STEP;
   if (previous === undefined) return next.sortOrder - SORT_ORDER_STEP;
   return Math.max(previous.sortOrder + 1, Math.floor((previous.sortOrder + next.sortOrder) / 2));
 }

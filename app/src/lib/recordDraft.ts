@@ -29,7 +29,8 @@ function getScalingBase(drink: DrinkValues, preset: Preset | undefined): RecordD
   };
 }
 
-type DrinkDraft = AmountsDraft & Pick<RecordDraft, 'drinkName' | 'presetId' | 'scalingBase'>;
+type DrinkDraft = AmountsDraft &
+  Pick<RecordDraft, 'drinkName' | 'presetId' | 'hasPresetName' | 'scalingBase'>;
 
 /** `preset` is the preset that `drink.presetId` refers to, when it still exists. */
 export function toDrinkDraft(
@@ -41,6 +42,7 @@ export function toDrinkDraft(
     ...toAmountsDraft(drink, drink.currency, format),
     drinkName: drink.drinkName,
     presetId: drink.presetId,
+    hasPresetName: drink.hasPresetName,
     scalingBase: getScalingBase(drink, preset),
   };
 }
@@ -124,6 +126,7 @@ export function parseRecordDraft(
     decoratedPhotoUri: draft.decoratedPhotoUri,
     stickerPlacements: draft.stickerPlacements,
     presetId: draft.presetId,
+    hasPresetName: draft.hasPresetName,
     createdAt: draft.storedRecord?.createdAt ?? updatedAt,
     updatedAt,
   };

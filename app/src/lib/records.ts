@@ -40,6 +40,7 @@ export function createRecord(id: string, drink: DrinkValues, time: RecordTime, n
     photoUri: null,
     decoratedPhotoUri: null,
     presetId: drink.presetId,
+    hasPresetName: drink.hasPresetName,
     createdAt: timestamp,
     updatedAt: timestamp,
   };

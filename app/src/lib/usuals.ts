@@ -2,16 +2,11 @@ import { CAFFEINE_MG_RANGE, SUGAR_G_RANGE } from '@/schemas/fields.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord, DrinkValues } from '@/schemas/record.schema';
 
+import { createDrinkIdentifier, type NamedPreset } from './drinkIdentity';
 import { groupByKey } from './grouping';
 import { scaleAmount } from './scaling';
-import { normalizeSearchText } from './searchText';
 
 const USUAL_COUNT = 3;
-
-export interface NamedPreset extends Preset {
-  /** The name in the user's language. */
-  displayName: string;
-}
 
 type Amounts = Pick<DrinkValues, 'caffeineMg' | 'sugarG'>;
 
@@ -37,17 +32,7 @@ export function rankUsualCandidates(
   records: readonly CoffeeRecord[],
   presets: readonly NamedPreset[],
 ): UsualCandidate[] {
-  // The name identifies a drink: "Oat latte" is not "Latte", although both may come from one preset.
-  const presetsByName = groupByKey(presets, ({ name }) => normalizeSearchText(name));
-  const presetsByDisplayName = groupByKey(presets, ({ displayName }) => normalizeSearchText(displayName));
-
-  function identifyDrink(record: CoffeeRecord): { key: string; preset: NamedPreset | undefined } {
-    const name = normalizeSearchText(record.drinkName);
-    const matches = [...(presetsByDisplayName.get(name) ?? []), ...(presetsByName.get(name) ?? [])];
-    const preset = matches.find(({ id }) => id === record.presetId) ?? matches[0];
-    return { key: preset === undefined ? `name:${name}` : preset.id, preset };
-  }
-
+  const identifyDrink = createDrinkIdentifier(presets);
   const loggedDrinks = groupByFrequency(records, (record) => identifyDrink(record).key).map((group) => ({
     ...identifyDrink(group[0]),
     records: group,
@@ -105,6 +90,7 @@ export function getUsualDrink(
     ...getUsualAmounts(sizeRecords, preset),
     priceMinor: record.currency === currency ? record.priceMinor : 0,
     currency,
-    presetId: record.presetId ?? preset?.id ?? null,
+    presetId: preset?.id ?? record.presetId,
+    hasPresetName: preset !== undefined,
   };
 }

@@ -28,6 +28,7 @@ export const recordDraftSchema = z.object({
     consumedAt: true,
     localDate: true,
     presetId: true,
+    hasPresetName: true,
     photoUri: true,
     decoratedPhotoUri: true,
     stickerPlacements: true,

@@ -43,6 +43,8 @@ export const recordSchema = z.object({
   decoratedPhotoUri: z.nullable(imageFileNameSchema),
   stickerPlacements: z.optional(z.array(stickerPlacementSchema)),
   presetId: z.nullable(idSchema),
+  /** True when `drinkName` came from the preset and was not typed. */
+  hasPresetName: z.optional(z.boolean()),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -53,7 +55,14 @@ export type CoffeeRecord = z.infer<typeof recordSchema>;
 /** The fields that say what was drunk, as opposed to when. */
 export type DrinkValues = Pick<
   CoffeeRecord,
-  'drinkName' | 'cupSizeMl' | 'caffeineMg' | 'sugarG' | 'priceMinor' | 'currency' | 'presetId'
+  | 'drinkName'
+  | 'cupSizeMl'
+  | 'caffeineMg'
+  | 'sugarG'
+  | 'priceMinor'
+  | 'currency'
+  | 'presetId'
+  | 'hasPresetName'
 >;
 
 export type RecordPhoto = Pick<CoffeeRecord, 'photoUri' | 'decoratedPhotoUri' | 'stickerPlacements'>;

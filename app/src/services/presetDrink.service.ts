@@ -38,5 +38,6 @@ export function readPresetDrink(
     priceMinor: presetPriceMinor ?? findLastPaidPrice(store, preset.id, currency),
     currency,
     presetId: preset.id,
+    hasPresetName: true,
   };
 }

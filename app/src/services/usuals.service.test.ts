@@ -72,6 +72,12 @@ describe('choice of drinks', () => {
     ]);
   });
 
+  test('follows a preset that has been renamed', () => {
+    logCups(2, { hasPresetName: true });
+    const latte = { name: 'Oat latte', displayName: 'Oat latte' };
+    expect(showNames({ presetChanges: { latte } })[0]).toBe('Oat latte');
+  });
+
   test('does not fill up from a hidden preset', () => {
     expect(showNames({ presetChanges: { espresso: { isHidden: true } } })).not.toContain('Espresso');
   });

@@ -1,5 +1,6 @@
 import { shiftDate } from '@/lib/dates';
-import { getUsualDrink, type NamedPreset, rankUsualCandidates, selectUsuals } from '@/lib/usuals';
+import type { NamedPreset } from '@/lib/drinkIdentity';
+import { getUsualDrink, rankUsualCandidates, selectUsuals } from '@/lib/usuals';
 import type { DrinkValues } from '@/schemas/record.schema';
 import { type UsualsOrder, usualsOrderSchema } from '@/schemas/usuals.schema';
 import type { LocalDate } from '@/types/time.types';

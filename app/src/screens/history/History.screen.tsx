@@ -15,7 +15,7 @@ export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, filter, items, isListComplete, totals, setQuery, setView, loadNextPage } = useHistory();
   const viewOptions = [
-    { value: 'cups', label: t('common.cups') },
+    { value: 'cups', label: t('history.cups') },
     { value: 'photos', label: t('history.photos') },
   ] as const;
 

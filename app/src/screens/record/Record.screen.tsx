@@ -43,7 +43,7 @@ export function RecordScreen({ route }: StackScreenProps<'Record'>): ReactNode {
           placeholder={t('record.drinkNamePlaceholder')}
           value={draft.drinkName}
           issue={issues.drinkName}
-          onChangeText={(drinkName) => form.editDraft({ drinkName })}
+          onChangeText={(drinkName) => form.editDraft({ drinkName, hasPresetName: false })}
         />
         <TimeField consumedAt={draft.consumedAt} issue={issues.consumedAt} onChange={form.editDraft} />
       </View>

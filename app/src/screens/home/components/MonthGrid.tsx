@@ -18,7 +18,7 @@ import { DayCell } from './DayCell';
 export function MonthGrid({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatWeekdayInitials } = useFormatter();
   const { weekStartsOn, dailyCaffeineGoalMg } = useSettings();
   const today = useToday();
   const recordsByDate = new Map(useDays(range).map(({ date, records }) => [date, records]));
@@ -58,7 +58,7 @@ export function MonthGrid({ range }: { range: DateRange }): ReactNode {
       <View aria-hidden className="flex-row pb-1">
         {listDates(getWeekRange(today, weekStartsOn)).map((date) => (
           <DenseText key={date} size="xs" tone="muted" className="flex-1 text-center font-semibold">
-            {formatDate(date, 'narrowWeekday')}
+            {formatWeekdayInitials(date)}
           </DenseText>
         ))}
       </View>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/useServices';
 import { useSettings } from '@/contexts/useSettings';
 import { usePresets } from '@/hooks/usePresets';
-import { getNextSortOrder } from '@/lib/presetOrder';
+import { getInsertionSortOrder } from '@/lib/presetOrder';
 import { createDefaultSticker } from '@/lib/stickerDraft';
 import type { Preset } from '@/schemas/preset.schema';
 
@@ -23,7 +23,7 @@ export function useInitialPreset(presetId: string | undefined): Preset {
         caffeineMg: 0,
         sugarG: 0,
         priceMinor: null,
-        sortOrder: getNextSortOrder(presets),
+        sortOrder: getInsertionSortOrder(presets, 0),
         ...createDefaultSticker(false),
         updatedAt: new Date().toISOString(),
       },

@@ -43,7 +43,10 @@ export function TimeField({ consumedAt, issue, onChange }: TimeFieldProps): Reac
         mode="datetime"
         label={t('record.dateTime')}
         value={dateTime}
-        valueText={`${formatRelativeDay(getDatePart(dateTime))}, ${formatTime(time)}`}
+        valueText={t('record.dateTimeValue', {
+          date: formatRelativeDay(getDatePart(dateTime)),
+          time: formatTime(time),
+        })}
         maximumValue={`${shiftDate(today, 1)}T23:59`}
         issue={issue}
         onChange={selectDateTime}

@@ -5,6 +5,7 @@ import { useLocale } from '@/contexts/useLocale';
 import { useServices } from '@/contexts/useServices';
 import { useNowMs } from '@/contexts/useSystem';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDismissLogUndo } from '@/hooks/useLogCup';
 import { usePresetName } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
 import { editDraftAmounts, parseRecordDraft, type RecordIssues, toDrinkDraft } from '@/lib/recordDraft';
@@ -40,26 +41,33 @@ export function useRecordForm(
   const getPresetName = usePresetName();
   const tryWrite = useTryWrite();
   const isSavedRef = useRef(false);
+  const isPricePrefilledRef = useRef(source.mode === 'create');
 
   const initialDraft = useInitialDraft(source);
   const [draft, setDraft] = useState(initialDraft);
   const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const isDirty = source.mode === 'restore' || JSON.stringify(draft) !== JSON.stringify(initialDraft);
   const closeForm = useDiscardGuard(isDirty);
+  useDismissLogUndo(draft.id);
 
   function editDraft(edit: Partial<RecordDraft>): void {
     setDraft((currentDraft) => ({ ...currentDraft, ...edit }));
   }
 
+  // Read outside the handlers, which then keep their identity, so that typing renders no preset chip.
+  const { currency } = draft;
+
   function editAmounts(edit: Partial<AmountsDraft>): void {
+    if (edit.priceText !== undefined) isPricePrefilledRef.current = false;
+    // A prefilled price is an amount of its own currency, so it must not be relabeled.
+    const isNewCurrency = edit.currency !== undefined && edit.currency !== currency;
+    if (isNewCurrency && isPricePrefilledRef.current) editDraft({ priceText: '' });
     setDraft((currentDraft) => editDraftAmounts(currentDraft, edit, inputFormat));
   }
 
-  // Read outside `applyPreset`, which then keeps its identity, so that typing renders no preset chip.
-  const { currency } = draft;
-
   function applyPreset(preset: Preset): void {
     const drink = readPresetDrink(services.store, preset, getPresetName(preset), currency);
+    isPricePrefilledRef.current = true;
     editDraft(toDrinkDraft(drink, preset, inputFormat));
   }
 

@@ -6,7 +6,7 @@ import { PresetSticker } from '@/components/PresetSticker';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
-import { usePreset } from '@/hooks/usePresets';
+import { useNamedPresets, usePreset } from '@/hooks/usePresets';
 import type { Measure } from '@/lib/measures';
 import { rankDrinks, type RankedDrink } from '@/lib/patterns';
 
@@ -49,7 +49,7 @@ function DrinkRow({ drink, valueText, fraction }: DrinkRowProps): ReactNode {
 
 function DrinkRanking({ data, measure }: { data: PeriodData; measure: Measure }): ReactNode {
   const { formatMeasure } = useStatsFormatter();
-  const drinks = rankDrinks(data.records, measure).slice(0, MAX_DRINK_COUNT);
+  const drinks = rankDrinks(data.records, measure, useNamedPresets()).slice(0, MAX_DRINK_COUNT);
   const maxValue = Math.max(...drinks.map(({ value }) => value));
   return (
     <View className="gap-2.5">

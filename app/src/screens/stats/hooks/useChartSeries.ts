@@ -33,7 +33,7 @@ interface ChartSeries {
 /** A bar is a day's total, or in a year a month's daily average, so that one reference line fits every unit. */
 export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Measure): ChartSeries {
   const { t } = useTranslation();
-  const { formatDate, formatDay, formatNumber } = useFormatter();
+  const { formatDate, formatDay, formatNumber, formatWeekdayInitials } = useFormatter();
   const { formatMeasure, formatPeriod } = useStatsFormatter();
   const goalMg = useSettings().dailyCaffeineGoalMg;
   const today = useToday();
@@ -41,7 +41,7 @@ export function useChartSeries(unit: PeriodUnit, data: PeriodData, measure: Meas
   const hasGoal = measure.kind === 'caffeine';
 
   function getAxisText(date: LocalDate, index: number): string | null {
-    if (unit === 'week') return formatDate(date, 'narrowWeekday');
+    if (unit === 'week') return formatWeekdayInitials(date);
     if (unit === 'month') return index % 7 === 0 ? formatNumber(index + 1) : null;
     // Japanese and Korean narrow month names (12月) are wider than a bar's slot.
     const monthName = formatDate(date, 'narrowMonth');

@@ -39,7 +39,7 @@ export function useStatsFormatter(): StatsFormatter {
     if (isSameRange(range, getYearRange(startDate))) return formatDate(startDate, 'year');
     if (isSameRange(range, getMonthRange(startDate))) return formatDate(startDate, 'monthWithYear');
     const end = formatDay(endDate, 'short');
-    return startDate === endDate ? end : t('stats.range', { start: formatDate(startDate, 'short'), end });
+    return startDate === endDate ? end : t('stats.range', { start: formatDay(startDate, 'short'), end });
   }
 
   return { formatMeasure, formatPeriod };
