@@ -1,4 +1,4 @@
-import { type IDBPDatabase, openDB } from 'idb';
+import { type IDBPDatabase, openDB, unwrap } from 'idb';
 
 interface TableValues {
   values: string;
@@ -79,13 +79,16 @@ export class Database {
     const writes = this.nextBatch.splice(0);
     // IndexedDB orders only transactions whose scopes overlap, so each one spans all tables.
     const transaction = this.connection.transaction(TABLE_NAMES, 'readwrite');
-    const requests = writes.map(({ tableName, key, value }) => {
-      const objectStore = transaction.objectStore(tableName);
-      return value === null ? objectStore.delete(key) : objectStore.put(value, key);
-    });
+    // A promise for each request would slow a large import. A failed request rejects `transaction.done`.
+    const nativeTransaction = unwrap(transaction);
+    for (const { tableName, key, value } of writes) {
+      const objectStore = nativeTransaction.objectStore(tableName);
+      if (value === null) objectStore.delete(key);
+      else objectStore.put(value, key);
+    }
     // An automatic commit waits for this page to handle the results, which a reload would prevent.
     transaction.commit();
-    await Promise.all([...requests, transaction.done]);
+    await transaction.done;
     writes.forEach((write) => this.uncommittedWrites.delete(write));
   }
 }

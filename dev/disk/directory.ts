@@ -1,6 +1,6 @@
 import type { FileDirectory, FileWriter } from '@/types/storage.types';
 
-import { createBlob, fetchBlob, readBlobBytes } from '../browser/blobs';
+import { createBlob, decodeBase64, fetchBlob, readBlobBase64, readBlobBytes } from '../browser/blobs';
 import type { DirectoryName } from '../preview.types';
 import type { Database } from './database';
 import { deleteTemporaryFile } from './temporaryFiles';
@@ -8,10 +8,6 @@ import { deleteTemporaryFile } from './temporaryFiles';
 /** Returns the name in a URI from `getUri`, and an empty string for a temporary file. */
 export function getFileName(uri: string): string {
   return decodeURIComponent(new URL(uri).hash.slice(1));
-}
-
-function decodeBase64(base64: string): Uint8Array {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
 }
 
 export function createDirectory(database: Database, directoryName: DirectoryName): FileDirectory {
@@ -30,10 +26,10 @@ export function createDirectory(database: Database, directoryName: DirectoryName
     return `${objectUrl}#${encodeURIComponent(fileName)}`;
   }
 
-  async function readBytes(fileName: string): Promise<Uint8Array> {
+  function getBlob(fileName: string): Blob {
     const blob = database.get(directoryName, fileName);
     if (blob === undefined) throw new Error(`File ${directoryName}/${fileName} does not exist`);
-    return readBlobBytes(blob);
+    return blob;
   }
 
   async function writeBlob(fileName: string, blob: Blob): Promise<void> {
@@ -57,13 +53,12 @@ export function createDirectory(database: Database, directoryName: DirectoryName
 
   return {
     getUri,
-    readBytes,
     openWriter,
     getSizeBytes: (fileName) => database.get(directoryName, fileName)?.size ?? null,
     listFileNames: () => database.listKeys(directoryName),
+    readBytes: async (fileName) => readBlobBytes(getBlob(fileName)),
     writeBytes: (fileName, bytes) => writeBlob(fileName, createBlob(bytes)),
-    readBase64: async (fileName) =>
-      btoa(Array.from(await readBytes(fileName), (byte) => String.fromCharCode(byte)).join('')),
+    readBase64: async (fileName) => readBlobBase64(getBlob(fileName)),
     writeBase64: async (fileName, base64) => writeBlob(fileName, createBlob(decodeBase64(base64))),
     moveFrom: async (sourceUri, fileName) => {
       await writeBlob(fileName, await fetchBlob(sourceUri));
