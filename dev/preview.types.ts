@@ -1,6 +1,7 @@
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { Settings } from '@/schemas/settings.schema';
+import type { Device } from '@/types/device.types';
 import type { PermissionStatus } from '@/types/media.types';
 
 /** `none` is a build without a server address, and takes effect at the app's next start. */
@@ -46,6 +47,7 @@ export interface TestApi {
   setAppState(state: 'active' | 'background'): void;
   getCallCount(call: CountedCall): number;
   listSpokenTexts(): string[];
+  getDisk(): Pick<Device, 'storage' | 'files'>;
   flushWrites(): Promise<void>;
   readStorage(): Record<string, string>;
   readRecords(): CoffeeRecord[];

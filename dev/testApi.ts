@@ -28,6 +28,7 @@ export function createTestApi(disk: Disk): TestApi {
     setAppState,
     getCallCount,
     listSpokenTexts,
+    getDisk: () => disk,
     flushWrites: () => database.flushWrites(),
     readStorage: () =>
       Object.fromEntries(storage.getAllKeys().map((key) => [key, storage.getString(key) ?? ''])),
