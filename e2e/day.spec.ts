@@ -102,3 +102,12 @@ test('a day more than 24 hours ahead disables Add record and gives the reason', 
   await expect(getButton(page, 'Add record')).toBeDisabled();
   await expect(page.getByText('You can’t log a cup more than 24 hours ahead.')).toBeVisible();
 });
+
+test("a row whose photo cannot be decoded shows the drink's sticker", async ({ app, page }) => {
+  await app.open({
+    records: [{ photoUri: 'image-a.jpg' }],
+    images: { 'image-a.jpg': Buffer.from('not a JPEG') },
+  });
+  await getCalendarDay(page, 'January 13').click();
+  await expect(getRow(page, 'Latte').locator('img')).toHaveAttribute('src', /latte/);
+});

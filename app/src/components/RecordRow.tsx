@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, View } from 'react-native';
 
@@ -19,12 +19,15 @@ import { Text } from './Text';
 function RecordThumbnail({ record, size }: { record: CoffeeRecord; size: number }): ReactNode {
   const preset = usePreset(record.presetId);
   const photoName = getDisplayedPhotoName(record);
-  if (photoName === null) return <PresetSticker preset={preset} size={size} />;
+  const [failedPhotoName, setFailedPhotoName] = useState<string | null>(null);
+  if (photoName === null || photoName === failedPhotoName)
+    return <PresetSticker preset={preset} size={size} />;
   return (
     <LocalImage
       source={photoName}
       recyclingKey={photoName}
       enforceEarlyResizing
+      onError={() => setFailedPhotoName(photoName)}
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />
   );
