@@ -1,5 +1,5 @@
-import { iterateDaysDescending } from '@/services/day.service';
-import { readPresets } from '@/services/preset.service';
+import { readPresets } from '@/services/presets/preset.service';
+import { iterateDaysDescending } from '@/services/records/day.service';
 import { readSettings } from '@/services/settings.service';
 import { getKeyPrefix, readManifest } from '@/services/store/manifest';
 import { Store } from '@/services/store/store';

@@ -2,7 +2,7 @@ import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-commu
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, View } from 'react-native';
 
-import { toInstantMs, toLocalDateTime } from '@/lib/timeZone';
+import { toInstantMs, toLocalDateTime } from '@/lib/time/timeZone';
 import type { DateTimePickerProps } from '@/types/device.types';
 
 import { readSystemSettings } from './systemSettings.device';

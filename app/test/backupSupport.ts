@@ -4,10 +4,10 @@ import { exportBackup } from '@/services/backup/backupExport.service';
 import { applyBackup } from '@/services/backup/backupImport.service';
 import { stageBackup } from '@/services/backup/backupStaging.service';
 import { listStoredDates } from '@/services/backup/snapshot';
-import { readDayRecords } from '@/services/day.service';
-import { createImage } from '@/services/image.service';
-import { readPresets, savePreset } from '@/services/preset.service';
-import { saveRecord } from '@/services/record.service';
+import { createImage } from '@/services/images/image.service';
+import { readPresets, savePreset } from '@/services/presets/preset.service';
+import { readDayRecords } from '@/services/records/day.service';
+import { saveRecord } from '@/services/records/record.service';
 import { readSettings, updateSettings } from '@/services/settings.service';
 
 import { buildRecord } from './builders';

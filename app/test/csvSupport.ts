@@ -1,5 +1,5 @@
-import { addRecords, previewCsv } from '@/services/backup/csvImport.service';
-import { readPresets } from '@/services/preset.service';
+import { addRecords, previewCsv } from '@/services/csv/csvImport.service';
+import { readPresets } from '@/services/presets/preset.service';
 import { readSettings } from '@/services/settings.service';
 
 import { addTemporaryFile, SYSTEM_SETTINGS } from './fakeDevice';

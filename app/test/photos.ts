@@ -1,5 +1,5 @@
-import { toRecordDraft } from '@/lib/recordDraft';
-import { PHOTO_ENCODING, storePickedImage } from '@/services/pickedImage.service';
+import { toRecordDraft } from '@/lib/records/recordDraft';
+import { PHOTO_ENCODING, storePickedImage } from '@/services/images/pickedImage.service';
 
 import { US_FORMAT } from './builders';
 import { addTemporaryFile } from './fakeDevice';

@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { listDates, shiftDate } from '@/lib/dates';
-import { createRecord, toRecordTime } from '@/lib/records';
-import { toInstantMs } from '@/lib/timeZone';
+import { createRecord, toRecordTime } from '@/lib/records/records';
+import { listDates, shiftDate } from '@/lib/time/dates';
+import { toInstantMs } from '@/lib/time/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { LocalDate } from '@/types/time.types';
 

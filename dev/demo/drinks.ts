@@ -1,4 +1,4 @@
-import { type BuiltInPresetId, findBuiltInPreset } from '@/lib/builtInPresets';
+import { type BuiltInPresetId, findBuiltInPreset } from '@/lib/presets/builtInPresets';
 import type { DrinkValues } from '@/schemas/record.schema';
 
 export interface DemoContext {

@@ -1,4 +1,4 @@
-import type { BuiltInPresetId } from '@/lib/builtInPresets';
+import type { BuiltInPresetId } from '@/lib/presets/builtInPresets';
 import type { LocalDate, LocalTime } from '@/types/time.types';
 
 import type { Venue } from './drinks';

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { shiftDate } from '@/lib/dates';
-import { createRecord, toRecordTime } from '@/lib/records';
-import { toInstantMs } from '@/lib/timeZone';
+import { createRecord, toRecordTime } from '@/lib/records/records';
+import { shiftDate } from '@/lib/time/dates';
+import { toInstantMs } from '@/lib/time/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 import { createDrink, type DemoContext } from './drinks';

@@ -2,12 +2,12 @@ import { groupByKey } from '@/lib/grouping';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { Settings } from '@/schemas/settings.schema';
-import { createDayChange } from '@/services/day.service';
-import { StagedGeneration } from '@/services/generation.service';
-import { PRESETS_ENTRY } from '@/services/preset.service';
+import { PRESETS_ENTRY } from '@/services/presets/preset.service';
+import { createDayChange } from '@/services/records/day.service';
 import type { Persistence } from '@/services/services.types';
 import { CHANGED_SETTINGS_ENTRY } from '@/services/settings.service';
 import { createChange } from '@/services/store/entry';
+import { StagedGeneration } from '@/services/store/generation.service';
 
 interface Dataset {
   records: readonly CoffeeRecord[];

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { getDatePart, getTimePart } from '@/lib/timeZone';
+import { getDatePart, getTimePart } from '@/lib/time/timeZone';
 import type { DateTimePickerProps } from '@/types/device.types';
 
 /** Stays open inline like the iOS picker. Enter dismisses it. */

@@ -1,6 +1,6 @@
-import { BUILT_IN_PRESETS, findBuiltInPreset } from '../../app/src/lib/builtInPresets';
-import { SORT_ORDER_STEP } from '../../app/src/lib/presetOrder';
-import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/timeZone';
+import { BUILT_IN_PRESETS, findBuiltInPreset } from '../../app/src/lib/presets/builtInPresets';
+import { SORT_ORDER_STEP } from '../../app/src/lib/presets/presetOrder';
+import { toInstantMs, toZonedTimestamp } from '../../app/src/lib/time/timeZone';
 import type { Preset } from '../../app/src/schemas/preset.schema';
 import type { CoffeeRecord } from '../../app/src/schemas/record.schema';
 import { buildCustomPreset, buildRecord } from '../../app/test/builders';

@@ -2,8 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { Pressable, ScrollView } from 'react-native';
 
 import { createI18n } from '@/i18n/createI18n';
-import { createFormatter } from '@/lib/formatter';
-import { resolveLanguage } from '@/lib/language';
+import { createFormatter } from '@/lib/locale/formatter';
+import { resolveLanguage } from '@/lib/locale/language';
 import { UnsupportedStoreVersionError } from '@/services/store/manifest';
 import type { Device } from '@/types/device.types';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/contexts/useLocale';
-import { searchCurrencies } from '@/lib/currencySearch';
-import { capitalizeFirstLetter } from '@/lib/formatter';
+import { searchCurrencies } from '@/lib/amounts/currencySearch';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
 
 import { SearchField } from './form/SearchField';
 import { OptionRow } from './settings/OptionList';

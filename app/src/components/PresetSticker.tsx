@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getPresetStickerSource, type PresetStickerFields } from '@/lib/presetSticker';
+import { getPresetStickerSource, type PresetStickerFields } from '@/lib/presets/presetSticker';
 
 import { LocalImage } from './LocalImage';
 

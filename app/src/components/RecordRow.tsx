@@ -7,8 +7,8 @@ import { useSystemSettings } from '@/contexts/useSystem';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
-import { getDisplayedPhotoName } from '@/lib/recordPhoto';
-import { getConsumedTime } from '@/lib/timeZone';
+import { getDisplayedPhotoName } from '@/lib/records/recordPhoto';
+import { getConsumedTime } from '@/lib/time/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 import { DetailLine } from './DetailLine';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStoreQuery } from '@/contexts/useStoreQuery';
 import { useTryWrite } from '@/hooks/useTryWrite';
-import { dismissUnreadableNotice, hasNewUnreadableValues } from '@/services/unreadable.service';
+import { dismissUnreadableNotice, hasNewUnreadableValues } from '@/services/store/unreadable.service';
 
 import { Button } from './Button';
 import { Notice } from './Notice';

@@ -1,4 +1,4 @@
-import type { GoalStatus } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/caffeine/goal';
 
 import type { Tone } from './Text';
 

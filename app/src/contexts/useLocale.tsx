@@ -2,9 +2,9 @@ import { type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '@/i18n/createI18n';
-import type { InputFormat } from '@/lib/amountInput';
-import { createFormatter, type Formatter, getLocaleSeparators, is24HourLocale } from '@/lib/formatter';
-import { getFormatLocale, resolveLanguage } from '@/lib/language';
+import type { InputFormat } from '@/lib/amounts/amountInput';
+import { createFormatter, type Formatter, getLocaleSeparators, is24HourLocale } from '@/lib/locale/formatter';
+import { getFormatLocale, resolveLanguage } from '@/lib/locale/language';
 
 import { createRequiredContext } from './createRequiredContext';
 import { useSettings } from './useSettings';

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, Dimensions } from 'react-native';
 
-import { getDatePart, toLocalDateTime } from '@/lib/timeZone';
+import { getDatePart, toLocalDateTime } from '@/lib/time/timeZone';
 import type { SystemSettings } from '@/types/device.types';
 import type { LocalDate } from '@/types/time.types';
 

@@ -1,6 +1,6 @@
 import { useSettings } from '@/contexts/useSettings';
 import { useSystemSettings } from '@/contexts/useSystem';
-import { type BedtimeModel, getBedtimeWindow, getDoseDateRange, toDose } from '@/lib/bedtime';
+import { type BedtimeModel, getBedtimeWindow, getDoseDateRange, toDose } from '@/lib/caffeine/bedtime';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 import { useDays } from './useDays';

@@ -1,6 +1,6 @@
 import { type StoreQueryOptions, useStoreQuery } from '@/contexts/useStoreQuery';
 import type { CoffeeRecord } from '@/schemas/record.schema';
-import { type DayRecords, readDayRecords, readDays } from '@/services/day.service';
+import { type DayRecords, readDayRecords, readDays } from '@/services/records/day.service';
 import type { DateRange, LocalDate } from '@/types/time.types';
 
 export function useDayRecords(date: LocalDate): readonly CoffeeRecord[] {

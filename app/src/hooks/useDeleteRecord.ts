@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/contexts/useConfirm';
 import { useServices } from '@/contexts/useServices';
-import { listRecordImages } from '@/lib/imageNames';
+import { listRecordImages } from '@/lib/images/imageNames';
 import type { CoffeeRecord } from '@/schemas/record.schema';
-import { discardImages } from '@/services/image.service';
-import { deleteRecord, saveRecord } from '@/services/record.service';
+import { discardImages } from '@/services/images/image.service';
+import { deleteRecord, saveRecord } from '@/services/records/record.service';
 
 import { useShowToast } from './useShowToast';
 import { useTryWrite } from './useTryWrite';

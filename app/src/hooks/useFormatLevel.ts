@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { roundLevelMg } from '@/lib/bedtime';
+import { roundLevelMg } from '@/lib/caffeine/bedtime';
 
 import { useFormatter } from './useFormatter';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/contexts/useLocale';
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
-import { shiftDate } from '@/lib/dates';
-import { capitalizeFirstLetter, type Formatter } from '@/lib/formatter';
-import type { Money } from '@/lib/money';
-import { toDisplayVolume } from '@/lib/volume';
+import type { Money } from '@/lib/amounts/money';
+import { toDisplayVolume } from '@/lib/amounts/volume';
+import { capitalizeFirstLetter, type Formatter } from '@/lib/locale/formatter';
+import { shiftDate } from '@/lib/time/dates';
 import type { LocalDate } from '@/types/time.types';
 
 interface AppFormatter extends Formatter {

@@ -1,6 +1,6 @@
 import { useStoreQuery } from '@/contexts/useStoreQuery';
 import { useToday } from '@/contexts/useSystem';
-import { hasAnyRecord } from '@/services/day.service';
+import { hasAnyRecord } from '@/services/records/day.service';
 
 export function useHasRecords(): boolean {
   const today = useToday();

@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '@/contexts/useServices';
-import { discardImages } from '@/services/image.service';
-import { type PickedImageFailure, storePendingImage, storePickedImage } from '@/services/pickedImage.service';
+import { discardImages } from '@/services/images/image.service';
+import {
+  type PickedImageFailure,
+  storePendingImage,
+  storePickedImage,
+} from '@/services/images/pickedImage.service';
 import type { ImageEncodeOptions, ImageSourceKind } from '@/types/media.types';
 import type { Result } from '@/types/result.types';
 

@@ -1,7 +1,7 @@
 import { type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-import { AMOUNT_FIELDS } from '@/lib/amountsDraft';
+import { AMOUNT_FIELDS } from '@/lib/amounts/amountsDraft';
 import type { ValidationIssue } from '@/types/validation.types';
 
 type Issues = Partial<Record<string, ValidationIssue>>;

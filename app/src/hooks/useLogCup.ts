@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/useServices';
 import { useSystemSettings } from '@/contexts/useSystem';
-import { createRecord, toRecordTime } from '@/lib/records';
+import { createRecord, toRecordTime } from '@/lib/records/records';
 import type { DrinkValues } from '@/schemas/record.schema';
-import { deleteRecord, saveRecord } from '@/services/record.service';
+import { deleteRecord, saveRecord } from '@/services/records/record.service';
 
 import { useShowToast } from './useShowToast';
 import { useTryWrite } from './useTryWrite';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStoreQuery } from '@/contexts/useStoreQuery';
-import { hasBuiltInName } from '@/lib/builtInPresets';
-import type { NamedPreset } from '@/lib/drinkIdentity';
+import { hasBuiltInName } from '@/lib/presets/builtInPresets';
+import type { NamedPreset } from '@/lib/records/drinkIdentity';
 import type { Preset } from '@/schemas/preset.schema';
-import { readPresets } from '@/services/preset.service';
+import { readPresets } from '@/services/presets/preset.service';
 
 /** Every preset, hidden ones included, in the user's order. */
 export function usePresets(): Preset[] {

@@ -6,7 +6,7 @@ import { useStoreQuery } from '@/contexts/useStoreQuery';
 import { useToday } from '@/contexts/useSystem';
 import { runCatching } from '@/lib/result';
 import type { DrinkValues } from '@/schemas/record.schema';
-import { readUsuals, saveUsualsOrder } from '@/services/usuals.service';
+import { readUsuals, saveUsualsOrder } from '@/services/records/usuals.service';
 
 import { useNamedPresets } from './usePresets';
 

@@ -1,5 +1,5 @@
-import { createFormatter } from '@/lib/formatter';
-import { LANGUAGES } from '@/lib/language';
+import { createFormatter } from '@/lib/locale/formatter';
+import { LANGUAGES } from '@/lib/locale/language';
 
 const NodePluralRules = Intl.PluralRules;
 

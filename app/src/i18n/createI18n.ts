@@ -2,8 +2,8 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import type { Formatter } from '@/lib/formatter';
-import type { Language } from '@/lib/language';
+import type { Formatter } from '@/lib/locale/formatter';
+import type { Language } from '@/lib/locale/language';
 
 import { loadLanguage } from './loadLanguage';
 

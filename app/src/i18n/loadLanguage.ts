@@ -1,4 +1,4 @@
-import type { Language } from '@/lib/language';
+import type { Language } from '@/lib/locale/language';
 
 /** Each loader evaluates only its own language. Plural rules register themselves with the polyfill. */
 const LOADERS: Record<Language, () => [pluralRules: unknown, translation: object]> = {

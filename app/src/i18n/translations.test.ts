@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LANGUAGES } from '@/lib/language';
+import { LANGUAGES } from '@/lib/locale/language';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

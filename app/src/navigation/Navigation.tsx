@@ -12,8 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { useUniwind } from 'uniwind';
 
 import { useServices } from '@/contexts/useServices';
-import { discardStoredDraft, readRestorableDraft } from '@/services/draft.service';
-import { readPendingUpload } from '@/services/pendingUpload.service';
+import { readPendingUpload } from '@/services/presets/pendingUpload.service';
+import { discardStoredDraft, readRestorableDraft } from '@/services/records/draft.service';
 import type { Store } from '@/services/store/store';
 import type { RecordFormSource } from '@/types/navigation.types';
 

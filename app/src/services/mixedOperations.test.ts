@@ -13,10 +13,10 @@ import { buildCustomPreset } from '@test/builders';
 import fc from 'fast-check';
 
 import { deleteAllData } from './backup/reset.service';
-import { iterateDaysDescending } from './day.service';
-import { saveDraftRecord } from './draft.service';
-import { deletePreset, savePreset } from './preset.service';
-import { deleteRecord } from './record.service';
+import { deletePreset, savePreset } from './presets/preset.service';
+import { iterateDaysDescending } from './records/day.service';
+import { saveDraftRecord } from './records/draft.service';
+import { deleteRecord } from './records/record.service';
 
 function listIndexedRecords({ store }) {
   return [...iterateDaysDescending(store)].flatMap(({ records }) => records);

@@ -2,8 +2,8 @@ import { buildRecord } from '@test/builders';
 import { addTemporaryFile, createFakeDisk, openFakeServices } from '@test/fakeDevice';
 import { pickPhoto } from '@test/photos';
 
-import { readDayRecords } from './day.service';
-import { deleteRecord, saveRecord } from './record.service';
+import { readDayRecords } from './records/day.service';
+import { deleteRecord, saveRecord } from './records/record.service';
 
 let disk;
 let services;

@@ -1,14 +1,14 @@
-import { listRecordImages } from '@/lib/imageNames';
+import { listRecordImages } from '@/lib/images/imageNames';
 import { runCatching } from '@/lib/result';
 import type { Device } from '@/types/device.types';
 
-import { discardStoredDraft, readRestorableDraft } from './draft.service';
-import { deleteExpiredExports } from './exportFile.service';
-import { sweepGenerations } from './generation.service';
-import { discardUnreferencedImages } from './image.service';
-import { readPendingUpload } from './pendingUpload.service';
+import { discardUnreferencedImages } from './images/image.service';
+import { readPendingUpload } from './presets/pendingUpload.service';
+import { discardStoredDraft, readRestorableDraft } from './records/draft.service';
 import type { Services } from './services.types';
 import { storeInitialCurrency } from './settings.service';
+import { deleteExpiredExports } from './sharing/exportFile.service';
+import { sweepGenerations } from './store/generation.service';
 import { Store } from './store/store';
 
 /** Deletes the images that neither an owner nor a restorable draft needs, and the temporary files. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { resolveLanguage } from '../../../app/src/lib/language';
+import { resolveLanguage } from '../../../app/src/lib/locale/language';
 
 interface Translation {
   [key: string]: Translation | string;

@@ -2,7 +2,7 @@ import { useThemeColor } from 'heroui-native/hooks';
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
-import type { GoalStatus } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/caffeine/goal';
 
 import { GOAL_TONES } from '../goalTones';
 import { ReferenceLine } from './ReferenceLine';

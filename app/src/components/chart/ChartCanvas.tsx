@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { clampNumber } from '@/lib/geometry';
+import { clampNumber } from '@/lib/layout/geometry';
 
 interface ChartCanvasProps {
   height: number;

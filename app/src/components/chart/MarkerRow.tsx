@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import { layOutMarkers } from '@/lib/markerLayout';
+import { layOutMarkers } from '@/lib/layout/markerLayout';
 
 interface Marker {
   /** The position of the marker's center, from 0 at the left edge to 1 at the right. */

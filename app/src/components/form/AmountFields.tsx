@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useEffectiveWidth, useIsSingleColumn } from '@/hooks/useEffectiveWidth';
-import type { Amounts } from '@/lib/amountsDraft';
+import type { Amounts } from '@/lib/amounts/amountsDraft';
 import type { FieldIssues } from '@/lib/validation';
 import type { AmountsDraft } from '@/schemas/draft.schema';
 

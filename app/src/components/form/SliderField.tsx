@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { useLocale } from '@/contexts/useLocale';
-import { parseDecimal, toDecimalText } from '@/lib/decimal';
-import { clampNumber } from '@/lib/geometry';
-import { roundToTenth } from '@/lib/rounding';
+import { parseDecimal, toDecimalText } from '@/lib/amounts/decimal';
+import { roundToTenth } from '@/lib/amounts/rounding';
+import { clampNumber } from '@/lib/layout/geometry';
 
 import { NumberField, type TextFieldProps } from './TextField';
 

@@ -2,7 +2,7 @@ import type { BackupHeader, BackupPreset, BackupRecord } from '@/schemas/backup.
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
-import { isBuiltInPresetId } from '../builtInPresets';
+import { isBuiltInPresetId } from '../presets/builtInPresets';
 
 /** A record or preset of a backup file, whose image fields name staged files. */
 export interface ImportedItem<Item> {

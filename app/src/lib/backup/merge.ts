@@ -1,7 +1,7 @@
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
-import { listPresetImages, listRecordImages } from '../imageNames';
+import { listPresetImages, listRecordImages } from '../images/imageNames';
 import type { ImportedItem } from './importedItems';
 
 export interface VersionedItem {

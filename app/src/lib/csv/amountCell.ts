@@ -1,9 +1,9 @@
 import { caffeineMgSchema, sizeMlSchema, sugarGSchema } from '@/schemas/fields.schema';
 import type { NumberSeparators } from '@/types/device.types';
 
-import { parseMoneyInput } from '../amountInput';
-import { parseDecimal } from '../decimal';
-import { getFractionDigits, type Money } from '../money';
+import { parseMoneyInput } from '../amounts/amountInput';
+import { parseDecimal } from '../amounts/decimal';
+import { getFractionDigits, type Money } from '../amounts/money';
 import { validateValue } from '../validation';
 import type { CsvContext } from './csv.types';
 import type { RowReader } from './rowReader';

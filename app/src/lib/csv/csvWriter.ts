@@ -3,9 +3,9 @@ import { unparse } from 'papaparse';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { SystemSettings } from '@/types/device.types';
 
-import { toMoneyText } from '../amountInput';
-import { toDecimalText } from '../decimal';
-import { toZonedTimestamp } from '../timeZone';
+import { toMoneyText } from '../amounts/amountInput';
+import { toDecimalText } from '../amounts/decimal';
+import { toZonedTimestamp } from '../time/timeZone';
 import { FORMULA_PATTERN } from './formulas';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */

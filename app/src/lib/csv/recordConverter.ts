@@ -2,7 +2,7 @@ import { drinkNameSchema, notesSchema } from '@/schemas/fields.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
-import { createRecord } from '../records';
+import { createRecord } from '../records/records';
 import { normalizeSearchText } from '../searchText';
 import { validateValue } from '../validation';
 import { detectDecimalMark, readMeasure, readPrice } from './amountCell';

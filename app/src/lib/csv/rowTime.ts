@@ -1,8 +1,8 @@
 import type { LocalDate } from '@/types/time.types';
 
-import { shiftDate } from '../dates';
-import { type RecordTime, toRecordTime } from '../records';
-import { toInstantMs } from '../timeZone';
+import { type RecordTime, toRecordTime } from '../records/records';
+import { shiftDate } from '../time/dates';
+import { toInstantMs } from '../time/timeZone';
 import type { DateOrder, DateReader } from './dateCell';
 import type { RowReader } from './rowReader';
 import {

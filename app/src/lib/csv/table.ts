@@ -1,8 +1,8 @@
 import { parse, type ParseResult } from 'papaparse';
 
+import { normalizeNumerals } from '../amounts/decimal';
 import { MAX_RECORD_COUNT } from '../backup/limits';
 import { TransferError } from '../backup/transferError';
-import { normalizeNumerals } from '../decimal';
 import { getCell, matchColumns } from './columns';
 import type { CsvColumns, CsvContext, CsvRow, CsvTable } from './csv.types';
 import { splitDateTime } from './timeCell';

@@ -1,6 +1,6 @@
 import { secondsInDay } from 'date-fns/constants';
 
-import { normalizeNumerals } from '../decimal';
+import { normalizeNumerals } from '../amounts/decimal';
 
 export interface ClockTime {
   /** `08:05:00` */

@@ -1,7 +1,7 @@
 import { FRACTION_DIGITS_BY_CURRENCY } from '@/schemas/currency.schema';
 
+import { toMilliliters } from '../amounts/volume';
 import { normalizeSearchText } from '../searchText';
-import { toMilliliters } from '../volume';
 import type { CsvContext } from './csv.types';
 
 export type MeasuredField = 'caffeine' | 'sugar' | 'size';

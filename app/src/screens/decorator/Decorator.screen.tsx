@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { HeaderButton } from '@/components/HeaderButton';
 import { useImageSize } from '@/hooks/useImageSize';
 import { MainLayout } from '@/layouts/Main.layout';
-import { createCanvasLayout } from '@/lib/stickerCanvas';
+import { createCanvasLayout } from '@/lib/decorator/stickerCanvas';
 import type { Size } from '@/types/geometry.types';
 import type { StackScreenProps } from '@/types/navigation.types';
 

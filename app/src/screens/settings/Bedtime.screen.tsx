@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/settings/SettingsGroup';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SettingEditorLayout } from '@/layouts/SettingEditor.layout';
-import { getTimePart } from '@/lib/timeZone';
+import { getTimePart } from '@/lib/time/timeZone';
 import { HALF_LIFE_HOURS_RANGE } from '@/schemas/settings.schema';
 
 import { useBedtimeForm } from './hooks/useBedtimeForm';

@@ -5,7 +5,7 @@ import { SizeField } from '@/components/form/SizeField';
 import { useLocale } from '@/contexts/useLocale';
 import { useSettings } from '@/contexts/useSettings';
 import { SettingEditorLayout } from '@/layouts/SettingEditor.layout';
-import { parseSizeInput, toSizeText } from '@/lib/amountInput';
+import { parseSizeInput, toSizeText } from '@/lib/amounts/amountInput';
 
 import { useNumberSetting } from './hooks/useNumberSetting';
 

@@ -5,7 +5,7 @@ import { SliderField } from '@/components/form/SliderField';
 import { useLocale } from '@/contexts/useLocale';
 import { useSettings } from '@/contexts/useSettings';
 import { SettingEditorLayout } from '@/layouts/SettingEditor.layout';
-import { parseNumberInput } from '@/lib/amountInput';
+import { parseNumberInput } from '@/lib/amounts/amountInput';
 import { GOAL_MG_RANGE, settingsSchema } from '@/schemas/settings.schema';
 
 import { useNumberSetting } from './hooks/useNumberSetting';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/contexts/useSettings';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { OptionsLayout } from '@/layouts/Options.layout';
-import { LANGUAGE_NAMES, LANGUAGES, matchLanguage } from '@/lib/language';
+import { LANGUAGE_NAMES, LANGUAGES, matchLanguage } from '@/lib/locale/language';
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { CroppablePhoto } from '@/lib/photoCrop';
+import type { CroppablePhoto } from '@/lib/layout/photoCrop';
 import type { ShareCardField } from '@/schemas/shareCard.schema';
 
 export interface CardPhoto extends CroppablePhoto {

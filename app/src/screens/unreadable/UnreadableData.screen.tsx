@@ -11,8 +11,8 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useUnreadableValues } from '@/hooks/useUnreadableValues';
 import { MainLayout } from '@/layouts/Main.layout';
 import { localDateSchema } from '@/schemas/fields.schema';
-import { parseDayKey } from '@/services/day.service';
-import { shareUnreadableValues } from '@/services/unreadable.service';
+import { parseDayKey } from '@/services/records/day.service';
+import { shareUnreadableValues } from '@/services/store/unreadable.service';
 
 export function UnreadableDataScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
-import { detectImageFormat } from '@/lib/backup/imageData';
+import { detectImageFormat } from '@/lib/images/imageData';
 import { BACKUP_SCHEMA_VERSION, type BackupPreset, type BackupRecord } from '@/schemas/backup.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { FileDirectory } from '@/types/storage.types';
 import type { ExportedFile, TaskOptions, TransferResult } from '@/types/transfer.types';
 
-import { readDayRecords } from '../day.service';
-import { createExportFileName } from '../exportFile.service';
-import { readPresets } from '../preset.service';
+import { readPresets } from '../presets/preset.service';
+import { readDayRecords } from '../records/day.service';
 import type { Services } from '../services.types';
 import { readSettings } from '../settings.service';
+import { createExportFileName } from '../sharing/exportFile.service';
 import { assertFreeSpace, writeExportFile } from './fileStreams';
 import { listStoredDates } from './snapshot';
 import { runTask } from './task';

@@ -11,10 +11,10 @@ import {
 } from '@test/backupSupport';
 import { buildCustomPreset, buildRecord } from '@test/builders';
 
-import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
+import { BUILT_IN_PRESETS } from '@/lib/presets/builtInPresets';
 
-import { readDayRecords } from '../day.service';
-import { deleteRecord } from '../record.service';
+import { readDayRecords } from '../records/day.service';
+import { deleteRecord } from '../records/record.service';
 
 const RECORD = buildRecord({ id: 'a', updatedAt: '2027-01-13T09:00:00.000Z' });
 const LATER = '2027-01-13T10:00:00.000Z';

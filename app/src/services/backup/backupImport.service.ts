@@ -1,7 +1,7 @@
 import { mergeSettings, replaceSettings } from '@/lib/backup/importedSettings';
 import { mergeItem, PRESET_KIND, RECORD_KIND } from '@/lib/backup/merge';
-import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
 import { indexById } from '@/lib/grouping';
+import { BUILT_IN_PRESETS } from '@/lib/presets/builtInPresets';
 import type { Preset } from '@/schemas/preset.schema';
 import type { TaskOptions, TransferResult } from '@/types/transfer.types';
 

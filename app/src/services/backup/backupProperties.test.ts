@@ -10,7 +10,7 @@ import {
 import { buildCustomPreset } from '@test/builders';
 import fc from 'fast-check';
 
-import { BUILT_IN_PRESETS } from '@/lib/builtInPresets';
+import { BUILT_IN_PRESETS } from '@/lib/presets/builtInPresets';
 
 const logArbitrary = fc.record({
   records: recordsArbitrary,

@@ -7,9 +7,9 @@ import { BACKUP_SCHEMA_VERSION, backupHeaderSchema } from '@/schemas/backup.sche
 import type { FileSystem } from '@/types/storage.types';
 import type { TaskOptions, TransferFailure, TransferResult } from '@/types/transfer.types';
 
-import { StagedGeneration } from '../generation.service';
-import { readPresets } from '../preset.service';
+import { readPresets } from '../presets/preset.service';
 import type { Persistence } from '../services.types';
+import { StagedGeneration } from '../store/generation.service';
 import { type BackupPreview, previewBackup } from './backupPreview';
 import { assertFreeSpace, readChunks, readFileSize } from './fileStreams';
 import { ItemStager } from './itemStager';

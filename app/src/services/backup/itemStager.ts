@@ -1,5 +1,4 @@
 import type { ListItem } from '@/lib/backup/backupParser';
-import { detectImageFormat, isValidBase64 } from '@/lib/backup/imageData';
 import { type ImportedItem, toImportedPreset, toImportedRecord } from '@/lib/backup/importedItems';
 import {
   compareUpdateTimes,
@@ -10,11 +9,12 @@ import {
   type VersionedItem,
 } from '@/lib/backup/merge';
 import { formatPath, parseField, TransferError } from '@/lib/backup/transferError';
+import { detectImageFormat, isValidBase64 } from '@/lib/images/imageData';
 import { type BackupHeader, backupPresetSchema, backupRecordSchema } from '@/schemas/backup.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
-import type { StagedGeneration } from '../generation.service';
+import type { StagedGeneration } from '../store/generation.service';
 
 type Path = readonly PropertyKey[];
 

@@ -1,9 +1,9 @@
-import { shiftDate } from '@/lib/dates';
-import { getDatePart, toZonedTimestamp } from '@/lib/timeZone';
+import { shiftDate } from '@/lib/time/dates';
+import { getDatePart, toZonedTimestamp } from '@/lib/time/timeZone';
 import { timestampSchema } from '@/schemas/fields.schema';
 import type { LocalDate } from '@/types/time.types';
 
-import { iterateDaysDescending } from '../day.service';
+import { iterateDaysDescending } from '../records/day.service';
 import { createChange, defineValueEntry } from '../store/entry';
 import type { Store } from '../store/store';
 

@@ -1,8 +1,8 @@
-import { listPresetImages, listRecordImages } from '@/lib/imageNames';
+import { listPresetImages, listRecordImages } from '@/lib/images/imageNames';
 import type { FileFormat, TaskOptions } from '@/types/transfer.types';
 
-import { getDayEntry, readDayRecords } from '../day.service';
-import { readPresets } from '../preset.service';
+import { readPresets } from '../presets/preset.service';
+import { getDayEntry, readDayRecords } from '../records/day.service';
 import type { Persistence } from '../services.types';
 import { listStoredDates } from './snapshot';
 import { Task } from './task';

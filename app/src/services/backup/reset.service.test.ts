@@ -2,7 +2,7 @@ import { createJpegData, createPhone, readState, restartPhone } from '@test/back
 import { buildRecord } from '@test/builders';
 import { addTemporaryFile } from '@test/fakeDevice';
 
-import { createExportFileName } from '../exportFile.service';
+import { createExportFileName } from '../sharing/exportFile.service';
 import { deleteAllData } from './reset.service';
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,10 +1,10 @@
 import { runCatching } from '@/lib/result';
 import { IMAGE_FILE_NAME_PATTERN } from '@/schemas/fields.schema';
 
-import { deleteExpiredExports } from '../exportFile.service';
-import { StagedGeneration } from '../generation.service';
 import type { Services } from '../services.types';
 import { storeInitialCurrency } from '../settings.service';
+import { deleteExpiredExports } from '../sharing/exportFile.service';
+import { StagedGeneration } from '../store/generation.service';
 
 /** Deletes all data except exports under an hour old. When it throws, the store is unchanged. */
 export function deleteAllData(services: Services): void {

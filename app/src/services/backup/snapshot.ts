@@ -1,18 +1,18 @@
 import { MAX_RECORD_COUNT } from '@/lib/backup/limits';
 import { TransferError } from '@/lib/backup/transferError';
 import { groupByKey } from '@/lib/grouping';
-import { listPresetImages, listRecordImages } from '@/lib/imageNames';
+import { listPresetImages, listRecordImages } from '@/lib/images/imageNames';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { Settings } from '@/schemas/settings.schema';
 import type { LocalDate } from '@/types/time.types';
 
-import { createDayChange, parseDayKey, readDayRecords } from '../day.service';
-import type { StagedGeneration } from '../generation.service';
-import { UNREFERENCED_IMAGES_ENTRY } from '../image.service';
-import { PRESETS_ENTRY } from '../preset.service';
+import { UNREFERENCED_IMAGES_ENTRY } from '../images/image.service';
+import { PRESETS_ENTRY } from '../presets/preset.service';
+import { createDayChange, parseDayKey, readDayRecords } from '../records/day.service';
 import { CHANGED_SETTINGS_ENTRY } from '../settings.service';
 import { createChange } from '../store/entry';
+import type { StagedGeneration } from '../store/generation.service';
 import { COMPLETION_KEY } from '../store/manifest';
 import { type Store, UNREADABLE_VALUES_ENTRY } from '../store/store';
 import type { Task } from './task';

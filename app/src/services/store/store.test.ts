@@ -1,11 +1,11 @@
 import { buildRecord } from '@test/builders';
 import { createFakeDisk, openFakeServices, SYSTEM_SETTINGS } from '@test/fakeDevice';
 
-import { iterateDaysDescending, readDayRecords } from '../day.service';
-import { saveRecord } from '../record.service';
+import { iterateDaysDescending, readDayRecords } from '../records/day.service';
+import { saveRecord } from '../records/record.service';
 import { readSettings } from '../settings.service';
-import { dismissUnreadableNotice, hasNewUnreadableValues } from '../unreadable.service';
 import { UnsupportedStoreVersionError } from './manifest';
+import { dismissUnreadableNotice, hasNewUnreadableValues } from './unreadable.service';
 
 const TODAY = '2027-01-13';
 const TRUNCATED_TEXT = '[{"id":"a","drinkNa';

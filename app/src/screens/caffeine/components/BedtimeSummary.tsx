@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import { useNowMs } from '@/contexts/useSystem';
-import { type BedtimeModel, getBedtimeBand } from '@/lib/bedtime';
-import { findPeak } from '@/lib/caffeineModel';
+import { type BedtimeModel, getBedtimeBand } from '@/lib/caffeine/bedtime';
+import { findPeak } from '@/lib/caffeine/caffeineModel';
 
 import { useFormatInstant } from '../hooks/useFormatInstant';
 

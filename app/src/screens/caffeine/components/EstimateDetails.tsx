@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useNowMs } from '@/contexts/useSystem';
 import { useBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useFormatter } from '@/hooks/useFormatter';
-import { LOW_LEVEL_LIMIT_MG, MODERATE_LEVEL_LIMIT_MG } from '@/lib/bedtime';
+import { LOW_LEVEL_LIMIT_MG, MODERATE_LEVEL_LIMIT_MG } from '@/lib/caffeine/bedtime';
 
 import { BedtimeSummary } from './BedtimeSummary';
 import { LatestTimesCard } from './LatestTimesCard';

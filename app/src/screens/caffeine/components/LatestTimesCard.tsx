@@ -17,7 +17,7 @@ import {
   findLatestDoseTimeMs,
   getBedtimeLevelMg,
   LOW_LEVEL_LIMIT_MG,
-} from '@/lib/bedtime';
+} from '@/lib/caffeine/bedtime';
 import type { DrinkValues } from '@/schemas/record.schema';
 
 import { useFormatInstant } from '../hooks/useFormatInstant';

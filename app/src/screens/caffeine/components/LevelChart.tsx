@@ -11,8 +11,8 @@ import { useNowMs } from '@/contexts/useSystem';
 import type { StoredBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
-import { LOW_LEVEL_LIMIT_MG } from '@/lib/bedtime';
-import { toWindowFraction, toWindowTimeMs } from '@/lib/levelCurve';
+import { LOW_LEVEL_LIMIT_MG } from '@/lib/caffeine/bedtime';
+import { toWindowFraction, toWindowTimeMs } from '@/lib/caffeine/levelCurve';
 
 import { useLevelSeries } from '../hooks/useLevelSeries';
 import { LevelPlot } from './LevelPlot';

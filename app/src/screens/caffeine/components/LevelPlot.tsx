@@ -4,9 +4,9 @@ import { Circle, Line, Polygon, Polyline, Rect } from 'react-native-svg';
 
 import { ReferenceLine } from '@/components/chart/ReferenceLine';
 import type { Tone } from '@/components/Text';
-import { type BedtimeModel, getBedtimeBand, LOW_LEVEL_LIMIT_MG } from '@/lib/bedtime';
-import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeineModel';
-import { toWindowFraction } from '@/lib/levelCurve';
+import { type BedtimeModel, getBedtimeBand, LOW_LEVEL_LIMIT_MG } from '@/lib/caffeine/bedtime';
+import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeine/caffeineModel';
+import { toWindowFraction } from '@/lib/caffeine/levelCurve';
 import type { Point } from '@/types/geometry.types';
 
 import { BEDTIME_TONES } from './bedtimeTones';

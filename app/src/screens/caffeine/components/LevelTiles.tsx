@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StatTile, StatTileGrid } from '@/components/StatTile';
 import { useNowMs } from '@/contexts/useSystem';
 import { useFormatLevel } from '@/hooks/useFormatLevel';
-import { type BedtimeModel, getBedtimeBand } from '@/lib/bedtime';
-import { findPeak, getLevelMg } from '@/lib/caffeineModel';
-import { getLevelTrend } from '@/lib/levelCurve';
+import { type BedtimeModel, getBedtimeBand } from '@/lib/caffeine/bedtime';
+import { findPeak, getLevelMg } from '@/lib/caffeine/caffeineModel';
+import { getLevelTrend } from '@/lib/caffeine/levelCurve';
 
 import { useFormatInstant } from '../hooks/useFormatInstant';
 import { BEDTIME_TONES } from './bedtimeTones';

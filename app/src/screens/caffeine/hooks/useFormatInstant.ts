@@ -1,6 +1,6 @@
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getTimePart, toLocalDateTime } from '@/lib/timeZone';
+import { getTimePart, toLocalDateTime } from '@/lib/time/timeZone';
 
 /** Returns a function that writes an instant as a time of day in the device's zone. */
 export function useFormatInstant(): (instantMs: number) => string {

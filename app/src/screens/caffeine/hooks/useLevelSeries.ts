@@ -5,8 +5,8 @@ import { useNowMs, useSystemSettings } from '@/contexts/useSystem';
 import type { StoredBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatLevel } from '@/hooks/useFormatLevel';
-import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeineModel';
-import { listClockInstants, sampleLevels, toWindowFraction } from '@/lib/levelCurve';
+import { findPeak, getLevelMg, type LevelSample } from '@/lib/caffeine/caffeineModel';
+import { listClockInstants, sampleLevels, toWindowFraction } from '@/lib/caffeine/levelCurve';
 
 import { useFormatInstant } from './useFormatInstant';
 

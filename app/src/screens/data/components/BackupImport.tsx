@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/settings/OptionList';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getDatePart, toLocalDateTime } from '@/lib/timeZone';
+import { getDatePart, toLocalDateTime } from '@/lib/time/timeZone';
 import type { StagedBackup } from '@/services/backup/backupStaging.service';
 
 import { useBackupImport } from '../hooks/useBackupImport';

@@ -6,7 +6,7 @@ import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { StatTile, StatTileGrid } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { CsvPreview } from '@/services/backup/csvImport.service';
+import type { CsvPreview } from '@/services/csv/csvImport.service';
 
 import { SampleRow } from './SampleRow';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
-import { getTimePart } from '@/lib/timeZone';
+import { getTimePart } from '@/lib/time/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 /** Shows every value that was read from a row, so that a misread column is seen before the import. */

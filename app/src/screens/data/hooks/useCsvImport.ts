@@ -5,7 +5,7 @@ import { useConfirm } from '@/contexts/useConfirm';
 import { useServices } from '@/contexts/useServices';
 import type { DateOrder } from '@/lib/csv/dateCell';
 import type { DateOrderQuestion } from '@/lib/csv/recordConverter';
-import { addRecords, type CsvPreview, previewCsv } from '@/services/backup/csvImport.service';
+import { addRecords, type CsvPreview, previewCsv } from '@/services/csv/csvImport.service';
 
 import { useCsvContext } from './useCsvContext';
 import { type ImportFlow, useImportFlow } from './useImportFlow';

@@ -7,9 +7,9 @@ import { useLogSummary } from '@/hooks/useLogSummary';
 import { useShowToast } from '@/hooks/useShowToast';
 import { runCatching } from '@/lib/result';
 import { exportBackup } from '@/services/backup/backupExport.service';
-import { exportCsv } from '@/services/backup/csvExport.service';
 import { storeExportTime } from '@/services/backup/lastExport.service';
 import { estimateExportBytes, type LogSummary } from '@/services/backup/logSummary.service';
+import { exportCsv } from '@/services/csv/csvExport.service';
 import type { ExportedFile, FileFormat, TaskOptions } from '@/types/transfer.types';
 
 import { useTask } from './useTask';

@@ -12,8 +12,8 @@ import { Text } from '@/components/Text';
 import { useSettings } from '@/contexts/useSettings';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getGoalStatus } from '@/lib/goal';
-import { sumRecords } from '@/lib/totals';
+import { getGoalStatus } from '@/lib/caffeine/goal';
+import { sumRecords } from '@/lib/records/totals';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 function getGoalSentenceKey(

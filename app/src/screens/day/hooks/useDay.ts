@@ -1,9 +1,9 @@
 import { useNowMs, useSystemSettings } from '@/contexts/useSystem';
 import { useDayRecords } from '@/hooks/useDays';
 import { useUnreadableValues } from '@/hooks/useUnreadableValues';
-import { getInstantOnDate, getMaxConsumedAtMs } from '@/lib/records';
+import { getInstantOnDate, getMaxConsumedAtMs } from '@/lib/records/records';
 import type { CoffeeRecord } from '@/schemas/record.schema';
-import { parseDayKey } from '@/services/day.service';
+import { parseDayKey } from '@/services/records/day.service';
 import type { LocalDate } from '@/types/time.types';
 
 interface Day {

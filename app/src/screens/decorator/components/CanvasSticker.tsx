@@ -4,8 +4,8 @@ import { type AccessibilityActionEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { LocalImage } from '@/components/LocalImage';
-import type { DecorationAction, PlacedSticker } from '@/lib/decoration';
-import { changePlacement, getStickerSquare } from '@/lib/stickerPlacement';
+import type { DecorationAction, PlacedSticker } from '@/lib/decorator/decoration';
+import { changePlacement, getStickerSquare } from '@/lib/decorator/stickerPlacement';
 import type { Size } from '@/types/geometry.types';
 
 import { MOVE_ADJUSTMENTS, TRANSFORM_ADJUSTMENTS } from '../adjustments';

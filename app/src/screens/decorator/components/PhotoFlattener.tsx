@@ -5,10 +5,10 @@ import { CaptureFrame } from '@/components/CaptureFrame';
 import { LocalImage } from '@/components/LocalImage';
 import { useServices } from '@/contexts/useServices';
 import { useIsMounted } from '@/hooks/useIsMounted';
-import { getStickerSquare } from '@/lib/stickerPlacement';
+import { getStickerSquare } from '@/lib/decorator/stickerPlacement';
 import type { RecordPhoto, StickerPlacement } from '@/schemas/record.schema';
-import { createImageFromTemporaryFile, discardImages } from '@/services/image.service';
-import { PHOTO_ENCODING } from '@/services/pickedImage.service';
+import { createImageFromTemporaryFile, discardImages } from '@/services/images/image.service';
+import { PHOTO_ENCODING } from '@/services/images/pickedImage.service';
 import type { Size } from '@/types/geometry.types';
 import type { Result } from '@/types/result.types';
 

@@ -6,8 +6,8 @@ import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
-import type { PlacedSticker } from '@/lib/decoration';
-import { type CanvasLayout, getSelectionLayout, TOUCH_RADIUS } from '@/lib/stickerCanvas';
+import type { PlacedSticker } from '@/lib/decorator/decoration';
+import { type CanvasLayout, getSelectionLayout, TOUCH_RADIUS } from '@/lib/decorator/stickerCanvas';
 
 import type { LiveSticker } from '../hooks/useStickerGestures';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { LocalImage } from '@/components/LocalImage';
-import type { CanvasLayout } from '@/lib/stickerCanvas';
+import type { CanvasLayout } from '@/lib/decorator/stickerCanvas';
 
 import type { Decorator } from '../hooks/useDecorator';
 import type { StickerCatalog } from '../hooks/useStickerCatalog';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
 import { DenseText } from '@/components/Text';
-import { changePlacement } from '@/lib/stickerPlacement';
+import { changePlacement } from '@/lib/decorator/stickerPlacement';
 
 import { MOVE_ADJUSTMENTS, TRANSFORM_ADJUSTMENTS } from '../adjustments';
 import type { Decorator } from '../hooks/useDecorator';

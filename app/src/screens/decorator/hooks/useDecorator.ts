@@ -11,9 +11,9 @@ import {
   type PlacedSticker,
   reduceDecoration,
   toPlacement,
-} from '@/lib/decoration';
-import { createUndecoratedPhoto } from '@/lib/recordPhoto';
-import { createPlacement } from '@/lib/stickerPlacement';
+} from '@/lib/decorator/decoration';
+import { createPlacement } from '@/lib/decorator/stickerPlacement';
+import { createUndecoratedPhoto } from '@/lib/records/recordPhoto';
 import type { RecordPhoto, StickerPlacement } from '@/schemas/record.schema';
 import type { Size } from '@/types/geometry.types';
 import type { StackParamList } from '@/types/navigation.types';

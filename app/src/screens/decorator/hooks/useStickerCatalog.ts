@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DECORATION_STICKER_ASSETS, GENERIC_CUP_ASSET } from '@/assets/stickers';
 import { usePresetName, usePresets } from '@/hooks/usePresets';
+import {
+  GENERIC_CUP_STICKER_ID,
+  getDecorationStickerId,
+  getPresetStickerId,
+} from '@/lib/decorator/stickerId';
 import { indexById } from '@/lib/grouping';
-import { getPresetStickerSource } from '@/lib/presetSticker';
-import { GENERIC_CUP_STICKER_ID, getDecorationStickerId, getPresetStickerId } from '@/lib/stickerId';
+import { getPresetStickerSource } from '@/lib/presets/presetSticker';
 
 export interface Sticker {
   id: string;

@@ -3,9 +3,9 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type DerivedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { PlacedSticker } from '@/lib/decoration';
-import type { CanvasLayout } from '@/lib/stickerCanvas';
-import { beginGesture, type StickerGesture, updateGesture } from '@/lib/stickerGesture';
+import type { PlacedSticker } from '@/lib/decorator/decoration';
+import type { CanvasLayout } from '@/lib/decorator/stickerCanvas';
+import { beginGesture, type StickerGesture, updateGesture } from '@/lib/decorator/stickerGesture';
 
 import type { Decorator } from './useDecorator';
 

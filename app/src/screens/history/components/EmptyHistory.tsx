@@ -7,7 +7,7 @@ import { DECORATION_STICKER_ASSETS } from '@/assets/stickers';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useHasRecords } from '@/hooks/useHasRecords';
-import type { HistoryFilter } from '@/lib/history';
+import type { HistoryFilter } from '@/lib/records/history';
 
 interface EmptyHistoryProps {
   filter: HistoryFilter;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
-import type { HistoryFilter, HistoryItem } from '@/lib/history';
+import type { HistoryFilter, HistoryItem } from '@/lib/records/history';
 
 import { RecordCell } from './RecordCell';
 import { SearchSpinner } from './SearchSpinner';

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { LocalImage } from '@/components/LocalImage';
 import { DenseText } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getDisplayedPhotoName } from '@/lib/recordPhoto';
+import { getDisplayedPhotoName } from '@/lib/records/recordPhoto';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 export function PhotoTile({ record, onPress }: { record: CoffeeRecord; onPress: () => void }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RecordRow } from '@/components/RecordRow';
-import type { HistoryFilter } from '@/lib/history';
+import type { HistoryFilter } from '@/lib/records/history';
 import { getSearchExcerpt } from '@/lib/searchText';
 import type { LocalDate } from '@/types/time.types';
 

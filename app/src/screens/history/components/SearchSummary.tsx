@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { SearchTotals } from '@/services/historyScan.service';
+import type { SearchTotals } from '@/services/records/historyScan.service';
 
 import { SearchSpinner } from './SearchSpinner';
 

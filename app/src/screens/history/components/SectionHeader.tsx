@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { capitalizeFirstLetter } from '@/lib/formatter';
-import { type HistoryFilter, matchesFilter } from '@/lib/history';
-import { sumRecords } from '@/lib/totals';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
+import { type HistoryFilter, matchesFilter } from '@/lib/records/history';
+import { sumRecords } from '@/lib/records/totals';
 import type { LocalDate } from '@/types/time.types';
 
 import { useVisibleDay } from '../hooks/useVisibleDay';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/useServices';
-import type { HistoryFilter, HistoryView } from '@/lib/history';
+import type { HistoryFilter, HistoryView } from '@/lib/records/history';
 import { toSearchTerms } from '@/lib/searchText';
-import { HistoryFeed, type HistorySnapshot } from '@/services/historyFeed.service';
+import { HistoryFeed, type HistorySnapshot } from '@/services/records/historyFeed.service';
 
 const SEARCH_DEBOUNCE_MS = 200;
 

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/useServices';
 import type { CoffeeRecord } from '@/schemas/record.schema';
-import { readDayRecords } from '@/services/day.service';
+import { readDayRecords } from '@/services/records/day.service';
 import type { LocalDate } from '@/types/time.types';
 
 const NO_RECORDS: readonly CoffeeRecord[] = [];

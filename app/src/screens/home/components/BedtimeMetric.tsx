@@ -7,7 +7,7 @@ import { MetricButton } from '@/components/Metric';
 import { useNowMs } from '@/contexts/useSystem';
 import { useBedtimeModel } from '@/hooks/useBedtimeModel';
 import { useFormatLevel } from '@/hooks/useFormatLevel';
-import { getBedtimeLevelMg } from '@/lib/bedtime';
+import { getBedtimeLevelMg } from '@/lib/caffeine/bedtime';
 
 export function BedtimeMetric({ isIconHidden }: { isIconHidden: boolean }): ReactNode {
   const { t } = useTranslation();

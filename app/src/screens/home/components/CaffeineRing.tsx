@@ -9,8 +9,8 @@ import { DenseText, MAX_DENSE_FONT_SCALE } from '@/components/Text';
 import { useSettings } from '@/contexts/useSettings';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { clampNumber } from '@/lib/geometry';
-import { getGoalPercent, getGoalStatus } from '@/lib/goal';
+import { getGoalPercent, getGoalStatus } from '@/lib/caffeine/goal';
+import { clampNumber } from '@/lib/layout/geometry';
 
 const DIAMETER = 144;
 const STROKE_WIDTH = 15;

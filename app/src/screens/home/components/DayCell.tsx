@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DenseText } from '@/components/Text';
-import type { GoalStatus } from '@/lib/goal';
+import type { GoalStatus } from '@/lib/caffeine/goal';
 import type { LocalDate } from '@/types/time.types';
 
 /** A day at or over the goal differs in shape as well as in color. */

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/Button';
 import { DenseText } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
-import { capitalizeFirstLetter } from '@/lib/formatter';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
 
 import { useCalendarMonth } from '../hooks/useCalendarMonth';
 import { MonthGrid } from './MonthGrid';

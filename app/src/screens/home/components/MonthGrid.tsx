@@ -8,9 +8,9 @@ import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getWeekRange, listDates, listMonthWeeks } from '@/lib/dates';
-import { getGoalStatus, type GoalStatus } from '@/lib/goal';
-import { sumRecords } from '@/lib/totals';
+import { getGoalStatus, type GoalStatus } from '@/lib/caffeine/goal';
+import { sumRecords } from '@/lib/records/totals';
+import { getWeekRange, listDates, listMonthWeeks } from '@/lib/time/dates';
 import type { DateRange, LocalDate } from '@/types/time.types';
 
 import { DayCell } from './DayCell';

@@ -11,7 +11,7 @@ import { useToday } from '@/contexts/useSystem';
 import { useDayRecords } from '@/hooks/useDays';
 import { useEffectiveWidth, useIsSingleColumn } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import { sumRecords } from '@/lib/totals';
+import { sumRecords } from '@/lib/records/totals';
 
 import { BedtimeMetric } from './BedtimeMetric';
 import { CaffeineRing } from './CaffeineRing';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useToday } from '@/contexts/useSystem';
-import { getMonthRange, shiftPeriod } from '@/lib/dates';
+import { getMonthRange, shiftPeriod } from '@/lib/time/dates';
 import type { DateRange } from '@/types/time.types';
 
 interface CalendarMonth {

@@ -8,7 +8,7 @@ import { useServices } from '@/contexts/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useTryWrite } from '@/hooks/useTryWrite';
 import type { Preset } from '@/schemas/preset.schema';
-import { deletePreset } from '@/services/preset.service';
+import { deletePreset } from '@/services/presets/preset.service';
 
 export function DeletePresetButton({
   preset,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
-import type { PresetMove } from '@/lib/presetOrder';
+import type { PresetMove } from '@/lib/presets/presetOrder';
 
 interface MoveButtonsProps {
   name: string;

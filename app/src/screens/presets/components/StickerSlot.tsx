@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { listPresetImages } from '@/lib/imageNames';
+import { listPresetImages } from '@/lib/images/imageNames';
 import type { Preset } from '@/schemas/preset.schema';
 
 import type { StickerEditor } from '../hooks/useStickerEditor';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
-import type { StickerDraft } from '@/lib/stickerDraft';
+import type { StickerDraft } from '@/lib/presets/stickerDraft';
 
 import type { StickerEditor, StickerVariant } from '../hooks/useStickerEditor';
 import { ExtractionTile } from './ExtractionTile';

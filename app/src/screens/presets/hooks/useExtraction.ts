@@ -7,7 +7,7 @@ import { useServices } from '@/contexts/useServices';
 import { useSettings } from '@/contexts/useSettings';
 import { useRequestExtractionConsent } from '@/hooks/useRequestExtractionConsent';
 import { useShowToast } from '@/hooks/useShowToast';
-import { type ExtractionFailure, extractSticker } from '@/services/extraction.service';
+import { type ExtractionFailure, extractSticker } from '@/services/presets/extraction.service';
 
 export interface Extraction {
   isExtracting: boolean;

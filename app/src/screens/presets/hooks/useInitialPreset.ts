@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/useServices';
 import { useSettings } from '@/contexts/useSettings';
 import { usePresets } from '@/hooks/usePresets';
-import { getInsertionSortOrder } from '@/lib/presetOrder';
-import { createDefaultSticker } from '@/lib/stickerDraft';
+import { getInsertionSortOrder } from '@/lib/presets/presetOrder';
+import { createDefaultSticker } from '@/lib/presets/stickerDraft';
 import type { Preset } from '@/schemas/preset.schema';
 
 /** The preset that the editor opens with. A new one gets its id here, so saving twice stores it once. */

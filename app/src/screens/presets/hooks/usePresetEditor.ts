@@ -7,18 +7,18 @@ import { useSettings } from '@/contexts/useSettings';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePresetName } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
-import { findBuiltInPreset } from '@/lib/builtInPresets';
+import { findBuiltInPreset } from '@/lib/presets/builtInPresets';
 import {
   applyPresetChanges,
   hasPresetValues,
   parsePresetDraft,
   type PresetIssues,
   toPresetDraft,
-} from '@/lib/presetDraft';
+} from '@/lib/presets/presetDraft';
 import type { Preset } from '@/schemas/preset.schema';
 import type { PresetDraft } from '@/schemas/presetDraft.schema';
-import { readPendingUpload } from '@/services/pendingUpload.service';
-import { savePreset } from '@/services/preset.service';
+import { readPendingUpload } from '@/services/presets/pendingUpload.service';
+import { savePreset } from '@/services/presets/preset.service';
 
 import { useInitialPreset } from './useInitialPreset';
 import { type StickerEditor, useStickerEditor } from './useStickerEditor';

@@ -5,9 +5,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '@/contexts/useServices';
 import { usePresetName, usePresets } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
-import type { PresetMove } from '@/lib/presetOrder';
+import type { PresetMove } from '@/lib/presets/presetOrder';
 import type { Preset } from '@/schemas/preset.schema';
-import { movePreset, savePreset } from '@/services/preset.service';
+import { movePreset, savePreset } from '@/services/presets/preset.service';
 
 interface PresetListState {
   presets: Preset[];

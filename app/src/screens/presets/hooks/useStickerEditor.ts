@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/useServices';
-import { createDefaultSticker, createUploadedSticker, type StickerDraft } from '@/lib/stickerDraft';
+import { createDefaultSticker, createUploadedSticker, type StickerDraft } from '@/lib/presets/stickerDraft';
 import type { Preset } from '@/schemas/preset.schema';
-import { discardImages } from '@/services/image.service';
+import { discardImages } from '@/services/images/image.service';
 
 import { type Extraction, useExtraction } from './useExtraction';
 

@@ -5,9 +5,9 @@ import { useServices } from '@/contexts/useServices';
 import { type ImagePickerState, useImagePicker } from '@/hooks/useImagePicker';
 import { useIsMounted } from '@/hooks/useIsMounted';
 import type { PendingUpload } from '@/schemas/presetDraft.schema';
-import { readExtractionConsent } from '@/services/extraction.service';
-import { writePendingUpload } from '@/services/pendingUpload.service';
-import { STICKER_ENCODING } from '@/services/pickedImage.service';
+import { STICKER_ENCODING } from '@/services/images/pickedImage.service';
+import { readExtractionConsent } from '@/services/presets/extraction.service';
+import { writePendingUpload } from '@/services/presets/pendingUpload.service';
 import type { ImageSourceKind } from '@/types/media.types';
 
 export interface StickerUpload {

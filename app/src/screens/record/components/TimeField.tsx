@@ -7,9 +7,9 @@ import { ChoiceChip } from '@/components/ChoiceChip';
 import { PickerField } from '@/components/form/PickerField';
 import { useSystemSettings, useToday } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { shiftDate } from '@/lib/dates';
-import { type RecordTime, toRecordTime } from '@/lib/records';
-import { getConsumedDateTime, getDatePart, getTimePart, toInstantMs } from '@/lib/timeZone';
+import { type RecordTime, toRecordTime } from '@/lib/records/records';
+import { shiftDate } from '@/lib/time/dates';
+import { getConsumedDateTime, getDatePart, getTimePart, toInstantMs } from '@/lib/time/timeZone';
 import type { LocalDateTime } from '@/types/time.types';
 import type { ValidationIssue } from '@/types/validation.types';
 

@@ -8,12 +8,17 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDismissLogUndo } from '@/hooks/useLogCup';
 import { usePresetName } from '@/hooks/usePresets';
 import { useTryWrite } from '@/hooks/useTryWrite';
-import { editDraftAmounts, parseRecordDraft, type RecordIssues, toDrinkDraft } from '@/lib/recordDraft';
+import {
+  editDraftAmounts,
+  parseRecordDraft,
+  type RecordIssues,
+  toDrinkDraft,
+} from '@/lib/records/recordDraft';
 import type { AmountsDraft, RecordDraft } from '@/schemas/draft.schema';
 import type { Preset } from '@/schemas/preset.schema';
 import type { CoffeeRecord } from '@/schemas/record.schema';
-import { saveDraftRecord } from '@/services/draft.service';
-import { readPresetDrink } from '@/services/presetDrink.service';
+import { readPresetDrink } from '@/services/presets/presetDrink.service';
+import { saveDraftRecord } from '@/services/records/draft.service';
 import type { RecordFormSource } from '@/types/navigation.types';
 
 import { useInitialDraft } from './useInitialDraft';

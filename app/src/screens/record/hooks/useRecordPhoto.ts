@@ -4,11 +4,11 @@ import { AppState, Keyboard } from 'react-native';
 
 import { useServices } from '@/contexts/useServices';
 import { type ImagePickerState, useImagePicker } from '@/hooks/useImagePicker';
-import { createUndecoratedPhoto } from '@/lib/recordPhoto';
+import { createUndecoratedPhoto } from '@/lib/records/recordPhoto';
 import type { RecordDraft } from '@/schemas/draft.schema';
 import type { RecordPhoto } from '@/schemas/record.schema';
-import { refreshStoredDraft, storeDraft, storeDraftPhoto } from '@/services/draft.service';
-import { PHOTO_ENCODING } from '@/services/pickedImage.service';
+import { PHOTO_ENCODING } from '@/services/images/pickedImage.service';
+import { refreshStoredDraft, storeDraft, storeDraftPhoto } from '@/services/records/draft.service';
 import type { ImageSourceKind } from '@/types/media.types';
 import type { StackParamList } from '@/types/navigation.types';
 

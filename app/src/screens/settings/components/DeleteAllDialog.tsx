@@ -8,7 +8,7 @@ import { useNowMs } from '@/contexts/useSystem';
 import { useCountLabels } from '@/hooks/useCountLabels';
 import { useLogSummary } from '@/hooks/useLogSummary';
 import { useUnreadableValues } from '@/hooks/useUnreadableValues';
-import { isRecentExport } from '@/services/exportFile.service';
+import { isRecentExport } from '@/services/sharing/exportFile.service';
 
 interface DeleteAllDialogProps {
   onExport: () => void;

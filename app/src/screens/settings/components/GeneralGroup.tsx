@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { useSettings } from '@/contexts/useSettings';
-import { LANGUAGE_NAMES, matchLanguage } from '@/lib/language';
+import { LANGUAGE_NAMES, matchLanguage } from '@/lib/locale/language';
 
 export function GeneralGroup(): ReactNode {
   const { t } = useTranslation();

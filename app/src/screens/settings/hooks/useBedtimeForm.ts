@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useLocale } from '@/contexts/useLocale';
 import { useSettings } from '@/contexts/useSettings';
-import { parseNumberInput } from '@/lib/amountInput';
-import { toDecimalText } from '@/lib/decimal';
+import { parseNumberInput } from '@/lib/amounts/amountInput';
+import { toDecimalText } from '@/lib/amounts/decimal';
 import { type Settings, settingsSchema } from '@/schemas/settings.schema';
 import type { LocalTime } from '@/types/time.types';
 import type { ValidationIssue } from '@/types/validation.types';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useLocale } from '@/contexts/useLocale';
 import { useSettings } from '@/contexts/useSettings';
-import { parseMoneyInput, toMoneyText } from '@/lib/amountInput';
+import { parseMoneyInput, toMoneyText } from '@/lib/amounts/amountInput';
 import { budgetMinorSchema } from '@/schemas/settings.schema';
 import type { ValidationIssue } from '@/types/validation.types';
 

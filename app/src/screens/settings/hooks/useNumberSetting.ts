@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { TextFieldProps } from '@/components/form/TextField';
-import type { AmountResult } from '@/lib/amountInput';
+import type { AmountResult } from '@/lib/amounts/amountInput';
 
 import { useSettingsEditor } from './useSettingsEditor';
 

@@ -1,7 +1,7 @@
 import { useLocale } from '@/contexts/useLocale';
 import { useToday } from '@/contexts/useSystem';
-import { getWeekRange } from '@/lib/dates';
-import { capitalizeFirstLetter } from '@/lib/formatter';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
+import { getWeekRange } from '@/lib/time/dates';
 import type { Weekday } from '@/types/time.types';
 
 export function useWeekdayName(): (weekday: Weekday) => string {

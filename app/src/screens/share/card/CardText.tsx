@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextStyle } from 'react-native';
 
-import { fitFontSize, LINE_HEIGHT_RATIO, type TextBox } from '@/lib/fontFit';
+import { fitFontSize, LINE_HEIGHT_RATIO, type TextBox } from '@/lib/layout/fontFit';
 
 const FONT_FAMILIES = {
   sans: undefined,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fitInside } from '@/lib/geometry';
-import { cropPhoto } from '@/lib/photoCrop';
+import { fitInside } from '@/lib/layout/geometry';
+import { cropPhoto } from '@/lib/layout/photoCrop';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardPhoto } from '../card.types';

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CaptureFrame } from '@/components/CaptureFrame';
-import { fitInside } from '@/lib/geometry';
+import { fitInside } from '@/lib/layout/geometry';
 import type { ShareCardTheme } from '@/schemas/shareCard.schema';
-import { CARD_CAPTURE_OPTIONS } from '@/services/shareCard.service';
+import { CARD_CAPTURE_OPTIONS } from '@/services/sharing/shareCard.service';
 
 import { CARD_HEIGHT, CARD_WIDTH } from '../card.config';
 import type { CardContent } from '../card.types';

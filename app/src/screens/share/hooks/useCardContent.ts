@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePreset } from '@/hooks/usePresets';
-import { getPresetStickerSource } from '@/lib/presetSticker';
-import { getConsumedTime } from '@/lib/timeZone';
+import { getPresetStickerSource } from '@/lib/presets/presetSticker';
+import { getConsumedTime } from '@/lib/time/timeZone';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { ShareCardField } from '@/schemas/shareCard.schema';
 

@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 
 import { useServices } from '@/contexts/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
-import { CARD_CAPTURE_OPTIONS, saveCardImage, shareCardImage } from '@/services/shareCard.service';
+import { CARD_CAPTURE_OPTIONS, saveCardImage, shareCardImage } from '@/services/sharing/shareCard.service';
 
 import { waitForLoads } from './usePendingLoad';
 

@@ -1,6 +1,6 @@
 import { useSettings } from '@/contexts/useSettings';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
-import { listRecordImages } from '@/lib/imageNames';
+import { listRecordImages } from '@/lib/images/imageNames';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import { SHARE_CARD_FIELDS, type ShareCardField, type ShareCardTheme } from '@/schemas/shareCard.schema';
 

@@ -1,5 +1,5 @@
 import { useImageSize } from '@/hooks/useImageSize';
-import { getDisplayedPhotoName } from '@/lib/recordPhoto';
+import { getDisplayedPhotoName } from '@/lib/records/recordPhoto';
 import type { RecordPhoto } from '@/schemas/record.schema';
 
 import type { CardPhoto } from '../card.types';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fitFontSize } from '@/lib/fontFit';
-import { cropPhoto } from '@/lib/photoCrop';
+import { fitFontSize } from '@/lib/layout/fontFit';
+import { cropPhoto } from '@/lib/layout/photoCrop';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';

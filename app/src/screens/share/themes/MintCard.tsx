@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fitFontSize } from '@/lib/fontFit';
-import { fitInside } from '@/lib/geometry';
-import { cropPhoto } from '@/lib/photoCrop';
+import { fitFontSize } from '@/lib/layout/fontFit';
+import { fitInside } from '@/lib/layout/geometry';
+import { cropPhoto } from '@/lib/layout/photoCrop';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { fitFontSize } from '@/lib/fontFit';
+import { fitFontSize } from '@/lib/layout/fontFit';
 import type { Size } from '@/types/geometry.types';
 
 import type { CardContent, CardMetric } from '../card.types';

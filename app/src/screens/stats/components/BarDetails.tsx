@@ -7,7 +7,7 @@ import { DetailLine } from '@/components/DetailLine';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Measure } from '@/lib/measures';
+import type { Measure } from '@/lib/stats/measures';
 
 import type { PeriodBar } from '../hooks/useChartSeries';
 import { useStatsFormatter } from '../hooks/useStatsFormatter';

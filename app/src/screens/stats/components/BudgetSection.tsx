@@ -10,9 +10,9 @@ import { RowGroup } from '@/components/settings/SettingsGroup';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { useSettings } from '@/contexts/useSettings';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getBudgetStatus } from '@/lib/budget';
-import { getMonthRange } from '@/lib/dates';
-import type { Money } from '@/lib/money';
+import type { Money } from '@/lib/amounts/money';
+import { getBudgetStatus } from '@/lib/stats/budget';
+import { getMonthRange } from '@/lib/time/dates';
 import type { LocalDate } from '@/types/time.types';
 
 import { usePeriodData } from '../hooks/usePeriodData';

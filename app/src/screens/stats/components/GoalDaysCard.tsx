@@ -5,7 +5,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { countDaysWithinGoal } from '@/lib/periodSummary';
+import { countDaysWithinGoal } from '@/lib/stats/periodSummary';
 
 import type { PeriodData } from '../hooks/usePeriodData';
 import { ProgressSummary } from './ProgressSummary';

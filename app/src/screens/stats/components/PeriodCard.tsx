@@ -13,7 +13,7 @@ import { DenseText } from '@/components/Text';
 import { useToday } from '@/contexts/useSystem';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsSingleColumn } from '@/hooks/useEffectiveWidth';
-import { capitalizeFirstLetter } from '@/lib/formatter';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
 import type { LocalDate } from '@/types/time.types';
 
 import { useChartMeasure } from '../hooks/useChartMeasure';

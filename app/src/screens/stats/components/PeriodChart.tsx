@@ -7,7 +7,7 @@ import { AxisLabels } from '@/components/chart/AxisLabels';
 import { Bars } from '@/components/chart/Bars';
 import { ChartCanvas } from '@/components/chart/ChartCanvas';
 import { ChartLegend } from '@/components/chart/ChartLegend';
-import type { Measure } from '@/lib/measures';
+import type { Measure } from '@/lib/stats/measures';
 
 import { type PeriodBar, useChartSeries } from '../hooks/useChartSeries';
 import type { PeriodData } from '../hooks/usePeriodData';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StatTile, StatTileGrid } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getDailyAverage, type Measure } from '@/lib/measures';
-import { listSpendPerCup } from '@/lib/patterns';
+import { getDailyAverage, type Measure } from '@/lib/stats/measures';
+import { listSpendPerCup } from '@/lib/stats/patterns';
 import type { PeriodUnit } from '@/types/time.types';
 
 import { useComparison } from '../hooks/useComparison';

@@ -14,7 +14,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { useSystemSettings } from '@/contexts/useSystem';
 import { useEffectiveWidth } from '@/hooks/useEffectiveWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import { countCupsByHour } from '@/lib/patterns';
+import { countCupsByHour } from '@/lib/stats/patterns';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 
 const PLOT_HEIGHT = 72;

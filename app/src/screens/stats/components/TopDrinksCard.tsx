@@ -7,8 +7,8 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useNamedPresets, usePreset } from '@/hooks/usePresets';
-import type { Measure } from '@/lib/measures';
-import { rankDrinks, type RankedDrink } from '@/lib/patterns';
+import type { Measure } from '@/lib/stats/measures';
+import { rankDrinks, type RankedDrink } from '@/lib/stats/patterns';
 
 import type { PeriodData } from '../hooks/usePeriodData';
 import { useStatsFormatter } from '../hooks/useStatsFormatter';

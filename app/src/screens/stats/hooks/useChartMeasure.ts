@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useSettings } from '@/contexts/useSettings';
-import type { Measure } from '@/lib/measures';
-import type { Money } from '@/lib/money';
+import type { Money } from '@/lib/amounts/money';
+import type { Measure } from '@/lib/stats/measures';
 
 export interface ChartMeasure {
   measure: Measure;

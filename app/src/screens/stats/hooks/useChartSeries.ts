@@ -4,11 +4,11 @@ import type { Bar } from '@/components/chart/Bars';
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { containsDate } from '@/lib/dates';
-import { capitalizeFirstLetter } from '@/lib/formatter';
-import { getGoalStatus } from '@/lib/goal';
-import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/measures';
-import { type PeriodSummary, summarizeSubperiods } from '@/lib/periodSummary';
+import { getGoalStatus } from '@/lib/caffeine/goal';
+import { capitalizeFirstLetter } from '@/lib/locale/formatter';
+import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/stats/measures';
+import { type PeriodSummary, summarizeSubperiods } from '@/lib/stats/periodSummary';
+import { containsDate } from '@/lib/time/dates';
 import type { LocalDate, PeriodUnit } from '@/types/time.types';
 
 import type { PeriodData } from './usePeriodData';

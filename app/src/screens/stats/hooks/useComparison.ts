@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StatChange } from '@/components/StatTile';
 import { useToday } from '@/contexts/useSystem';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/measures';
-import { getComparisonRange, type PeriodSummary } from '@/lib/periodSummary';
+import { getDailyAverage, getMeasureValue, type Measure } from '@/lib/stats/measures';
+import { getComparisonRange, type PeriodSummary } from '@/lib/stats/periodSummary';
 import type { PeriodUnit } from '@/types/time.types';
 
 import { usePeriodData } from './usePeriodData';

@@ -2,7 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 
 import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
-import { type PeriodSummary, summarizePeriod } from '@/lib/periodSummary';
+import { type PeriodSummary, summarizePeriod } from '@/lib/stats/periodSummary';
 import type { CoffeeRecord } from '@/schemas/record.schema';
 import type { DateRange } from '@/types/time.types';
 

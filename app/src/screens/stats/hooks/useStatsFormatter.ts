@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { getMonthRange, getYearRange } from '@/lib/dates';
-import type { Measure } from '@/lib/measures';
+import type { Measure } from '@/lib/stats/measures';
+import { getMonthRange, getYearRange } from '@/lib/time/dates';
 import type { DateRange } from '@/types/time.types';
 
 interface StatsFormatter {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSettings } from '@/contexts/useSettings';
 import { useToday } from '@/contexts/useSystem';
-import { containsDate, getPeriodRange, shiftPeriod } from '@/lib/dates';
+import { containsDate, getPeriodRange, shiftPeriod } from '@/lib/time/dates';
 import type { DateRange, LocalDate, PeriodUnit } from '@/types/time.types';
 
 export interface StatsPeriod {
