@@ -8,8 +8,8 @@ import { discardStoredDraft, readRestorableDraft } from './records/draft.service
 import type { Services } from './services.types';
 import { storeInitialCurrency } from './settings.service';
 import { deleteExpiredExports } from './sharing/exportFile.service';
-import { sweepGenerations } from './store/generation.service';
 import { Store } from './store/store';
+import { sweepGenerations } from './store/sweep.service';
 
 /** Deletes the images that neither an owner nor a restorable draft needs, and the temporary files. */
 function sweepImages(services: Services): void {

@@ -1,4 +1,4 @@
-import { createImageName, getImageNamePrefix } from '@/lib/images/imageNames';
+import { createImageName } from '@/lib/images/imageNames';
 import { runCatching } from '@/lib/result';
 import type { ImageFormat } from '@/types/media.types';
 
@@ -6,32 +6,12 @@ import { discardUnreferencedImages, UNREFERENCED_IMAGES_ENTRY } from '../images/
 import { buildYearIndex, YEAR_INDEX_ENTRY } from '../records/day.service';
 import type { Persistence } from '../services.types';
 import { createChange, type StoreChange } from './entry';
-import { COMPLETION_KEY, getKeyPrefix, parseGeneration } from './manifest';
+import { COMPLETION_KEY, getKeyPrefix } from './manifest';
 import type { Store } from './store';
+import { removeOtherGenerations, sweepGenerations } from './sweep.service';
 
 /** Staged generations share their keys and file names, so each store has at most one that is open. */
 const openGenerations = new WeakMap<Store, StagedGeneration>();
-
-/** Removes the keys of every generation but the current one, and the images of an uncommitted one. */
-function removeOtherGenerations({ store, storage, files }: Persistence): void {
-  const { generation } = store.getManifest();
-  // The images are deleted first: on a full disk, removing a key needs the space that they free.
-  for (const fileName of files.documents.listFileNames()) {
-    if (fileName.startsWith(getImageNamePrefix(generation + 1))) files.documents.deleteFile(fileName);
-  }
-  storage.remove(getKeyPrefix(generation + 1) + COMPLETION_KEY);
-  for (const key of storage.getAllKeys()) {
-    const keyGeneration = parseGeneration(key);
-    if (keyGeneration !== null && keyGeneration !== generation) storage.remove(key);
-  }
-}
-
-/** Removes what an import or a reset has left behind, whether it finished or was interrupted. */
-export function sweepGenerations(persistence: Persistence): void {
-  removeOtherGenerations(persistence);
-  persistence.storage.compact();
-  persistence.store.updateManifest({ isSweepPending: false });
-}
 
 /**
  * A complete replacement for the store's data, written beside it and invisible until `commit`. The caller
