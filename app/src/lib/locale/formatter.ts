@@ -2,6 +2,7 @@ import type { NumberSeparators } from '@/types/device.types';
 import type { LocalDate, LocalTime } from '@/types/time.types';
 
 import { getFractionDigits, type Money, toMajorUnits } from '../amounts/money';
+import { memoizeByJson } from '../memoize';
 
 const DATE_STYLES = {
   /** Wednesday, January 13 */
@@ -48,24 +49,12 @@ function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions): 
   });
 }
 
-/** Creating an Intl formatter costs far more than using one, especially on Hermes. */
-function cacheByOptions<Options, Format>(
-  createFormat: (options: Options) => Format,
-): (options: Options) => Format {
-  const formats = new Map<string, Format>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const format = formats.get(key) ?? createFormat(options);
-    formats.set(key, format);
-    return format;
-  };
-}
-
 export function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
-  const getNumberFormat = cacheByOptions((options: Intl.NumberFormatOptions) =>
+  // Creating an Intl formatter costs far more than using one, above all on Hermes.
+  const getNumberFormat = memoizeByJson((options: Intl.NumberFormatOptions) =>
     createNumberFormat(locale, options),
   );
-  const getDateFormat = cacheByOptions((options: Intl.DateTimeFormatOptions) =>
+  const getDateFormat = memoizeByJson((options: Intl.DateTimeFormatOptions) =>
     createDateFormat(locale, options),
   );
   const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock

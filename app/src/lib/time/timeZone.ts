@@ -2,12 +2,11 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { LocalDate, LocalDateTime, LocalTime } from '@/types/time.types';
 
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+import { memoizeByJson } from '../memoize';
 
 /** Uses numeric fields only: Hermes has no `longOffset` zone names, which time zone libraries depend on. */
-function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
+const getNumericFormat = memoizeByJson(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
@@ -16,10 +15,8 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
-}
+    }),
+);
 
 function getOffsetMinutes(instantMs: number, timeZone: string): number {
   const fields = getNumericFormat(timeZone).format(instantMs).match(/\d+/g) ?? [];

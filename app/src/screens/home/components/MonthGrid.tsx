@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useToday } from '@/contexts/useSystem';
 import { useDays } from '@/hooks/useDays';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getGoalStatus, type GoalStatus } from '@/lib/caffeine/goal';
+import { memoizeByJson } from '@/lib/memoize';
 import { sumRecords } from '@/lib/records/totals';
 import { getWeekRange, listDates, listMonthWeeks } from '@/lib/time/dates';
 import type { DateRange, LocalDate } from '@/types/time.types';
@@ -22,13 +23,17 @@ export function MonthGrid({ range }: { range: DateRange }): ReactNode {
   const { weekStartsOn, dailyCaffeineGoalMg } = useSettings();
   const today = useToday();
   const recordsByDate = new Map(useDays(range).map(({ date, records }) => [date, records]));
+  const formatCupCount = useMemo(
+    () => memoizeByJson((count: number) => t('common.cupCount', { count })),
+    [t],
+  );
 
   function openDay(date: LocalDate): void {
     navigation.navigate('Day', { date });
   }
 
   function getLabel(date: LocalDate, cupCount: number): string {
-    return `${formatDate(date, 'long')}, ${t('common.cupCount', { count: cupCount })}`;
+    return `${formatDate(date, 'long')}, ${formatCupCount(cupCount)}`;
   }
 
   function getHint(goalStatus: GoalStatus): string | undefined {
