@@ -178,3 +178,12 @@ test('opening a cup that was just logged withdraws its Undo', async ({ app, page
   await expect(getField(page, 'Drink name')).toHaveValue('Latte');
   await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 1000 });
 });
+
+test('the longest valid amounts fit in their fields', async ({ app, page }) => {
+  await app.open({ records: [{ caffeineMg: 999.9, sugarG: 199.9, priceMinor: 999_999 }] });
+  await openRecord(page);
+  for (const label of ['Caffeine', 'Sugar', 'Price']) {
+    const overflowPx = await getField(page, label).evaluate((input) => input.scrollWidth - input.clientWidth);
+    expect(overflowPx, label).toBe(0);
+  }
+});

@@ -59,7 +59,7 @@ export function AmountFields({ draft, issues, onEdit }: AmountFieldsProps): Reac
             onChangeText={(sugarText) => onEdit({ sugarText })}
           />
         </View>
-        <View className={columnClasses}>
+        <View className={`${columnClasses} min-w-32`}>
           <PriceField
             label={t('common.price')}
             placeholder="0"
